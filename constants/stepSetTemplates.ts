@@ -1,34 +1,52 @@
 export interface StepSetTemplate {
     nameByLang: { en: string; ja: string };
-    coverCardId: string;
-    cardIds: string[];
+    coverStarterId: string;
+    starterIds: string[];
 }
 
 export const STEP_SET_TEMPLATES: readonly StepSetTemplate[] = [
     {
         nameByLang: { en: "Wash hands", ja: "てあらい" },
-        coverCardId: "wash-hands",
-        cardIds: ["sleeves-up", "water-on", "wet-hands", "soap", "rub-hands", "rinse-hands", "water-off", "dry-hands"],
+        coverStarterId: "wash-hands",
+        starterIds: [
+            "sleeves-up",
+            "water-on",
+            "wet-hands",
+            "soap",
+            "rub-hands",
+            "rinse-hands",
+            "water-off",
+            "dry-hands",
+        ],
     },
     {
         nameByLang: { en: "Toilet", ja: "トイレ" },
-        coverCardId: "go-toilet",
-        cardIds: ["go-toilet", "trousers-down", "sit-toilet", "wee-poo", "wipe", "trousers-up", "flush", "wash-hands"],
+        coverStarterId: "go-toilet",
+        starterIds: [
+            "go-toilet",
+            "trousers-down",
+            "sit-toilet",
+            "wee-poo",
+            "wipe",
+            "trousers-up",
+            "flush",
+            "wash-hands",
+        ],
     },
     {
         nameByLang: { en: "Brush teeth", ja: "はみがき" },
-        coverCardId: "brush-teeth",
-        cardIds: ["toothbrush", "toothpaste", "brush-top", "brush-bottom", "spit", "rinse-brush", "put-away"],
+        coverStarterId: "brush-teeth",
+        starterIds: ["toothbrush", "toothpaste", "brush-top", "brush-bottom", "spit", "rinse-brush", "put-away"],
     },
     {
         nameByLang: { en: "Get dressed", ja: "きがえ" },
-        coverCardId: "get-dressed",
-        cardIds: ["clothes-off", "underwear", "shirt", "trousers", "socks", "put-away"],
+        coverStarterId: "get-dressed",
+        starterIds: ["clothes-off", "underwear", "shirt", "trousers", "socks", "put-away"],
     },
     {
         nameByLang: { en: "Morning routine", ja: "あさの したく" },
-        coverCardId: "wake-up",
-        cardIds: [
+        coverStarterId: "wake-up",
+        starterIds: [
             "wake-up",
             "go-toilet",
             "wash-hands",
@@ -43,8 +61,8 @@ export const STEP_SET_TEMPLATES: readonly StepSetTemplate[] = [
     },
     {
         nameByLang: { en: "Bedtime", ja: "ねる じゅんび" },
-        coverCardId: "sleep",
-        cardIds: [
+        coverStarterId: "sleep",
+        starterIds: [
             "put-away",
             "bath",
             "pyjamas",
@@ -58,7 +76,7 @@ export const STEP_SET_TEMPLATES: readonly StepSetTemplate[] = [
     },
     {
         nameByLang: { en: "Dentist", ja: "はいしゃさん" },
-        coverCardId: "dentist",
-        cardIds: ["shoes", "dentist", "wait", "sit-chair", "open-mouth", "check-teeth", "spit", "go-home", "play"],
+        coverStarterId: "dentist",
+        starterIds: ["shoes", "dentist", "wait", "sit-chair", "open-mouth", "check-teeth", "spit", "go-home", "play"],
     },
 ];

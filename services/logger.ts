@@ -1,0 +1,12 @@
+import { consoleTransport, logger } from "react-native-logs";
+
+const consoleLogger = logger.createLogger({ severity: "warn", transport: consoleTransport });
+
+/**
+ * Logs that `operation` failed. A release build omits the error's message, because a parser or a native module
+ * can quote users' text in it.
+ */
+export function logFailure(operation: string, error: unknown): void {
+    const errorName = error instanceof Error ? error.name : typeof error;
+    consoleLogger.warn(`${operation} failed: ${__DEV__ ? String(error) : errorName}`);
+}
