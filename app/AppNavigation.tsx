@@ -1,0 +1,31 @@
+import { NavigationContainer, useNavigationContainerRef } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { useActions } from "@/hooks/useStores";
+import { NAVIGATION_THEME } from "./navigationOptions";
+import { RootNavigator } from "./RootNavigator";
+
+/** Top and the first screen of each other tab. Arriving at one of them is leaving Steps. */
+const RUN_ENDING_ROUTE_NAMES = ["Top", "Talk", "Gallery", "SettingsTab", "Settings"];
+
+export function AppNavigation() {
+    const { t } = useTranslation();
+    const navigationRef = useNavigationContainerRef();
+    const { stopPlayback, resetStepRun } = useActions();
+
+    function handleRouteChange(): void {
+        stopPlayback();
+        const routeName = navigationRef.getCurrentRoute()?.name;
+        if (routeName && RUN_ENDING_ROUTE_NAMES.includes(routeName)) resetStepRun();
+    }
+
+    return (
+        <NavigationContainer
+            ref={navigationRef}
+            theme={NAVIGATION_THEME}
+            documentTitle={{ formatter: () => t("common.appName") }}
+            onStateChange={handleRouteChange}
+        >
+            <RootNavigator />
+        </NavigationContainer>
+    );
+}

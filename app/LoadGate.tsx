@@ -1,0 +1,30 @@
+import { useFonts } from "expo-font";
+import * as SplashScreen from "expo-splash-screen";
+import { useEffect, useState, type ReactNode } from "react";
+import { useStore } from "zustand";
+import { useStores } from "@/hooks/useStores";
+import { LoadIssueScreen } from "@/screens/errors/LoadIssueScreen";
+import type { LoadIssue } from "@/stores/persistence";
+import { FONT_ASSETS } from "@/theme/fonts";
+
+void SplashScreen.preventAutoHideAsync();
+
+/** Keeps the splash screen until the data and the fonts have loaded, then reports each load issue in turn. */
+export function LoadGate({ children }: { children: ReactNode }) {
+    const { isLoaded, issues } = useStore(useStores().loadStore);
+    const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
+    const [dismissedIssues, setDismissedIssues] = useState<LoadIssue[]>([]);
+    const isReady = isLoaded && (areFontsLoaded || fontError !== null);
+
+    useEffect(() => {
+        if (isReady) SplashScreen.hide();
+    }, [isReady]);
+
+    if (!isReady) return null;
+
+    const issue = issues.find((candidate) => !dismissedIssues.includes(candidate));
+    if (issue)
+        return <LoadIssueScreen issue={issue} onContinue={() => setDismissedIssues([...dismissedIssues, issue])} />;
+
+    return children;
+}

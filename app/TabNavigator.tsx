@@ -1,0 +1,59 @@
+import { createBottomTabNavigator, type BottomTabNavigationOptions } from "@react-navigation/bottom-tabs";
+import { useTranslation } from "react-i18next";
+import { Icon } from "@/components/icon/Icon";
+import { TalkScreen } from "@/screens/talk/TalkScreen";
+import { colors } from "@/theme/colors";
+import { CreateTabButton } from "./CreateTabButton";
+import { HEADER_OPTIONS } from "./navigationOptions";
+import type { TabParamList } from "./routes";
+import { TopNavigator } from "./TopNavigator";
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+type TabIconName = "home" | "chatbubble" | "images" | "add-circle" | "settings";
+
+function getTabOptions(label: string, icon: TabIconName): BottomTabNavigationOptions {
+    return {
+        title: label,
+        tabBarLabel: label,
+        // The default label on iOS is in English whatever the language.
+        tabBarAccessibilityLabel: label,
+        tabBarIcon: ({ focused }) => (
+            <Icon name={focused ? icon : `${icon}-outline`} color={focused ? "accent" : "secondaryText"} />
+        ),
+    };
+}
+
+export function TabNavigator() {
+    const { t } = useTranslation();
+
+    return (
+        <Tab.Navigator
+            screenOptions={{
+                ...HEADER_OPTIONS,
+                tabBarHideOnKeyboard: true,
+                tabBarInactiveTintColor: colors.secondaryText,
+            }}
+        >
+            <Tab.Screen
+                name="TopTab"
+                component={TopNavigator}
+                options={{ ...getTabOptions(t("common.tabs.top"), "home"), headerShown: false, popToTopOnBlur: true }}
+            />
+            <Tab.Screen
+                name="Talk"
+                component={TalkScreen}
+                options={getTabOptions(t("common.tabs.talk"), "chatbubble")}
+            />
+            <Tab.Screen
+                name="Create"
+                options={{
+                    ...getTabOptions(t("common.tabs.create"), "add-circle"),
+                    tabBarButton: (props) => <CreateTabButton {...props} />,
+                }}
+            >
+                {() => null}
+            </Tab.Screen>
+        </Tab.Navigator>
+    );
+}

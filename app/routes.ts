@@ -1,0 +1,46 @@
+import type { NavigatorScreenParams } from "@react-navigation/native";
+
+export type TopStackParamList = {
+    Top: undefined;
+    Steps: undefined;
+    StepsEdit: undefined;
+    SavedSteps: undefined;
+    Templates: undefined;
+    /** Chooses the cover and the rewards. */
+    StepSetOptions: { stepSetId: string };
+};
+
+export type SettingsStackParamList = {
+    Settings: undefined;
+    PageManager: undefined;
+    StepSetManager: undefined;
+    About: undefined;
+};
+
+export type TabParamList = {
+    TopTab: NavigatorScreenParams<TopStackParamList> | undefined;
+    Talk: undefined;
+    Gallery: undefined;
+    Create: undefined;
+    SettingsTab: undefined;
+};
+
+/** Screens that cover the tab bar. */
+export type RootStackParamList = {
+    Tabs: NavigatorScreenParams<TabParamList> | undefined;
+    Say: undefined;
+    CardViewer: { cardId: string };
+    /** Without `cardId` it creates a card. `pendingDraft` is an unvalidated draft from the previous launch. */
+    CardEditor: { cardId?: string; appendToStepSetId?: string; pendingDraft?: unknown } | undefined;
+    StepsFromPhotos: { pendingDraft?: unknown } | undefined;
+    /** Records the silent cards among `cardIds`. */
+    RecordVoices: { cardIds: string[] };
+};
+
+declare global {
+    // Types `useNavigation()` in screens, which may not import from app/.
+    // eslint-disable-next-line @typescript-eslint/no-namespace
+    namespace ReactNavigation {
+        interface RootParamList extends RootStackParamList, TabParamList, TopStackParamList, SettingsStackParamList {}
+    }
+}

@@ -1,0 +1,50 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { MeasuredView } from "@/components/layout/MeasuredView";
+import { useServices } from "@/hooks/useStores";
+import type { Page } from "@/models/page";
+
+/** Falls back to the first page when `pageId` is null or was deleted. */
+export function getPageIndex(pages: Page[], pageId: string | null): number {
+    return Math.max(
+        0,
+        pages.findIndex((page) => page.id === pageId),
+    );
+}
+
+interface CardPagerProps {
+    pages: Page[];
+    selectedIndex: number;
+    isSwipeEnabled?: boolean;
+    onPageSelect: (pageId: string) => void;
+    renderPage: (page: Page, width: number) => ReactNode;
+}
+
+/** The native pager mounts every page, so only the selected page and its neighbours get content. */
+export function CardPager({ pages, selectedIndex, isSwipeEnabled = true, onPageSelect, renderPage }: CardPagerProps) {
+    const { Pager } = useServices();
+
+    function selectPageAt(pageIndex: number): void {
+        const page = pages[pageIndex];
+        if (page) onPageSelect(page.id);
+    }
+
+    return (
+        <MeasuredView>
+            {({ width }) => (
+                <Pager pageIndex={selectedIndex} isSwipeEnabled={isSwipeEnabled} onPageIndexChange={selectPageAt}>
+                    {pages.map((page, index) => (
+                        <View
+                            key={page.id}
+                            collapsable={false}
+                            aria-hidden={index !== selectedIndex}
+                            className="h-full w-full"
+                        >
+                            {Math.abs(index - selectedIndex) <= 1 && renderPage(page, width)}
+                        </View>
+                    ))}
+                </Pager>
+            )}
+        </MeasuredView>
+    );
+}

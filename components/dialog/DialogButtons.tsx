@@ -1,0 +1,37 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Button } from "@/components/button/Button";
+
+interface DialogButtonsProps {
+    confirmLabel: string;
+    cancelLabel?: string;
+    isDestructive?: boolean;
+    onConfirm: () => void;
+    /** Without it, there is no Cancel button. */
+    onCancel?: () => void;
+}
+
+/** The buttons share a row, and stack when their labels do not fit. */
+export function DialogButtons({ confirmLabel, cancelLabel, isDestructive, onConfirm, onCancel }: DialogButtonsProps) {
+    const { t } = useTranslation();
+    const buttonClass = "min-w-[45%] max-w-full grow";
+
+    return (
+        <View className="flex-row flex-wrap gap-3 px-5 pb-5">
+            {onCancel && (
+                <Button
+                    label={cancelLabel ?? t("common.cancel")}
+                    variant="tinted"
+                    className={buttonClass}
+                    onPress={onCancel}
+                />
+            )}
+            <Button
+                label={confirmLabel}
+                variant={isDestructive ? "destructive" : "filled"}
+                className={buttonClass}
+                onPress={onConfirm}
+            />
+        </View>
+    );
+}

@@ -1,0 +1,38 @@
+import type { en } from "../en";
+
+export const common: typeof en.common = {
+    appName: "いっぽ",
+    ok: "OK",
+    cancel: "キャンセル",
+    close: "とじる",
+    back: "もどる",
+    save: "保存",
+    done: "完了",
+    add: "追加",
+    rename: "名前を変更",
+    delete: "削除",
+    remove: "外す",
+    moveUp: "上へ移動",
+    moveDown: "下へ移動",
+    tryAgain: "もう一度試す",
+    name: "名前",
+    clearSearch: "検索をクリア",
+    openSystemSettings: "設定を開く",
+    unfiled: "未分類",
+    pages: "ページ",
+    emptyPageTitle: "カードが ありません",
+    emptyPageMessage: "このページに いれた カードが ここに でます。",
+    cardCount_one: "{{count}}まい",
+    cardCount_other: "{{count}}まい",
+    nameIssues: {
+        blank: "名前を入力してください",
+        tooLong: "{{maxLength}}文字以内で入力してください",
+    },
+    tabs: {
+        top: "トップ",
+        talk: "おはなし",
+        gallery: "ギャラリー",
+        create: "つくる",
+        settings: "せってい",
+    },
+};

@@ -1,0 +1,3 @@
+import type { en } from "../en";
+
+export const imageLibrary: typeof en.imageLibrary = {};

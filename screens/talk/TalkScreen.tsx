@@ -1,0 +1,10 @@
+import { Screen } from "@/components/layout/Screen";
+import { TalkBoard } from "./TalkBoard";
+
+export function TalkScreen() {
+    return (
+        <Screen>
+            <TalkBoard boardKey="talk" />
+        </Screen>
+    );
+}

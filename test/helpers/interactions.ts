@@ -1,0 +1,28 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+import { advanceTime } from "./renderApp";
+
+/** Presses the control and settles what it started, without advancing the clock. */
+export async function pressControl(role, name) {
+    fireEvent.press(screen.getByRole(role, { name }));
+    await advanceTime(0);
+}
+
+export async function pressButton(name) {
+    await pressControl("button", name);
+}
+
+/** The tab bar is rendered after the screen, so its control is the last one with that label. */
+export async function openTab(name) {
+    fireEvent.press(screen.getAllByLabelText(name).at(-1));
+    await advanceTime(0);
+}
+
+export async function typeText(label, text) {
+    fireEvent.changeText(screen.getByLabelText(label), text);
+    await advanceTime(0);
+}
+
+export async function performAccessibilityAction(element, actionName) {
+    fireEvent(element, "accessibilityAction", { nativeEvent: { actionName } });
+    await advanceTime(0);
+}
