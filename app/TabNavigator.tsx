@@ -2,10 +2,12 @@ import { createBottomTabNavigator, type BottomTabNavigationOptions } from "@reac
 import { useTranslation } from "react-i18next";
 import { Icon } from "@/components/icon/Icon";
 import { TalkScreen } from "@/screens/talk/TalkScreen";
+import { GalleryScreen } from "@/screens/gallery/GalleryScreen";
 import { colors } from "@/theme/colors";
 import { CreateTabButton } from "./CreateTabButton";
 import { HEADER_OPTIONS } from "./navigationOptions";
 import type { TabParamList } from "./routes";
+import { SettingsNavigator } from "./SettingsNavigator";
 import { TopNavigator } from "./TopNavigator";
 
 const Tab = createBottomTabNavigator<TabParamList>();
@@ -46,6 +48,11 @@ export function TabNavigator() {
                 options={getTabOptions(t("common.tabs.talk"), "chatbubble")}
             />
             <Tab.Screen
+                name="Gallery"
+                component={GalleryScreen}
+                options={getTabOptions(t("common.tabs.gallery"), "images")}
+            />
+            <Tab.Screen
                 name="Create"
                 options={{
                     ...getTabOptions(t("common.tabs.create"), "add-circle"),
@@ -54,6 +61,11 @@ export function TabNavigator() {
             >
                 {() => null}
             </Tab.Screen>
+            <Tab.Screen
+                name="SettingsTab"
+                component={SettingsNavigator}
+                options={{ ...getTabOptions(t("common.tabs.settings"), "settings"), headerShown: false }}
+            />
         </Tab.Navigator>
     );
 }

@@ -39,7 +39,6 @@ export type RootStackParamList = {
 
 declare global {
     // Types `useNavigation()` in screens, which may not import from app/.
-    // eslint-disable-next-line @typescript-eslint/no-namespace
     namespace ReactNavigation {
         interface RootParamList extends RootStackParamList, TabParamList, TopStackParamList, SettingsStackParamList {}
     }

@@ -1,0 +1,3 @@
+export function RecordVoicesScreen() {
+    return null;
+}

@@ -1,0 +1,3 @@
+export function StepSetOptionsScreen() {
+    return null;
+}
