@@ -1,5 +1,5 @@
 import type { Card, CardContent } from "./card";
-import { updateById } from "./list";
+import { indexById, updateById } from "./list";
 import { setCardPages, type Page } from "./page";
 import { filterCardReferences, referencesCard, type StepSet, type StepSetContent } from "./stepSet";
 
@@ -15,7 +15,7 @@ const cardIndexCache = new WeakMap<Card[], Map<string, Card>>();
 export function findCard({ cards }: Database, cardId: string): Card | undefined {
     let cardsById = cardIndexCache.get(cards);
     if (!cardsById) {
-        cardsById = new Map(cards.map((card) => [card.id, card]));
+        cardsById = indexById(cards);
         cardIndexCache.set(cards, cardsById);
     }
     return cardsById.get(cardId);

@@ -20,3 +20,7 @@ export function updateById<Item extends { id: string }>(
 export function hasSameItems<Item>(left: readonly Item[], right: readonly Item[]): boolean {
     return left === right || (left.length === right.length && left.every((item, index) => item === right[index]));
 }
+
+export function indexById<Item extends { id: string }>(items: readonly Item[]): Map<string, Item> {
+    return new Map(items.map((item) => [item.id, item]));
+}

@@ -20,9 +20,7 @@ export function truncateName(name: string, maxLength: number): string {
 }
 
 /** Trims `name` and, if it is taken, appends " (2)", " (3)" and so on without exceeding `maxLength`. */
-export function createUniqueName(name: string, takenNames: string[], maxLength: number): string {
-    if (findNameIssue(name, maxLength)) throw new UserError("invalidName");
-
+export function addCopySuffix(name: string, takenNames: string[], maxLength: number): string {
     const normalizedTakenNames = new Set(takenNames.map((takenName) => takenName.normalize()));
     let candidate = name.trim();
     for (let copyNumber = 2; normalizedTakenNames.has(candidate.normalize()); copyNumber++) {
@@ -30,4 +28,10 @@ export function createUniqueName(name: string, takenNames: string[], maxLength: 
         candidate = truncateName(name, maxLength - suffix.length) + suffix;
     }
     return candidate;
+}
+
+/** Like `addCopySuffix`, but throws the UserError `invalidName` when `name` is blank or too long. */
+export function createUniqueName(name: string, takenNames: string[], maxLength: number): string {
+    if (findNameIssue(name, maxLength)) throw new UserError("invalidName");
+    return addCopySuffix(name, takenNames, maxLength);
 }

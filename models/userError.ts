@@ -31,3 +31,10 @@ export class UserError extends Error {
         this.code = code;
     }
 }
+
+/** Returns a rejection handler that throws the UserError `code`, with the rejection as its cause. */
+export function rethrowAs(code: UserErrorCode): (cause: unknown) => never {
+    return (cause) => {
+        throw new UserError(code, { cause });
+    };
+}

@@ -10,3 +10,12 @@ export function logFailure(operation: string, error: unknown): void {
     const errorName = error instanceof Error ? error.name : typeof error;
     consoleLogger.warn(`${operation} failed: ${__DEV__ ? String(error) : errorName}`);
 }
+
+/** Awaits `promise` and logs its rejection. For work whose failure the user need not know about. */
+export async function logRejection(operation: string, promise: Promise<unknown>): Promise<void> {
+    try {
+        await promise;
+    } catch (error) {
+        logFailure(operation, error);
+    }
+}

@@ -1,6 +1,15 @@
-import type { StoreApi } from "zustand";
-import type { CardContent, MediaVisual } from "@/models/card";
+import { createStore, type StoreApi } from "zustand";
+import type { MediaVisual } from "@/models/card";
+import { hasSameItems } from "@/models/list";
+import { UserError } from "@/models/userError";
+import { logFailure, logRejection } from "@/services/logger";
 import type { PickedMedia } from "@/services/types";
+import type { ApplyDrafts, DraftCard } from "@/storage/draftFiles";
+import { createMediaImporter } from "@/storage/mediaImport";
+import type { ReadStatus } from "@/storage/readDocument";
+import { createRepository } from "@/storage/repository";
+import { isSettingsLocked } from "./applyChange";
+import { createAutosave } from "./autosave";
 import type { StoreContext } from "./storeContext";
 
 export type LoadIssue = "databaseUnreadable" | "recordsUnreadable" | "newerVersion" | "settingsUnreadable";
@@ -11,19 +20,13 @@ export interface LoadState {
     issues: LoadIssue[];
 }
 
-/** Replaces the draft paths in `content` with the paths of the moved files. */
-export type ResolvePaths = <Content extends CardContent>(content: Content) => Content;
-
 export interface Persistence {
     loadStore: StoreApi<LoadState>;
     /**
      * Moves the draft files of `cards` into `media/` and calls `applyDrafts`, both under the mutex. Resolves to false,
      * with the draft files in their original paths, when a move fails or `applyDrafts` returns false.
      */
-    commitDraftFiles(
-        cards: (CardContent & { id: string })[],
-        applyDrafts: (resolvePaths: ResolvePaths) => boolean,
-    ): Promise<boolean>;
+    commitDraftFiles(cards: DraftCard[], applyDrafts: ApplyDrafts): Promise<boolean>;
     actions: {
         /** Fills the stores and starts the autosave. It never rejects. */
         loadData(): Promise<void>;
@@ -47,4 +50,86 @@ export interface Persistence {
     };
 }
 
-export declare function createPersistence(context: StoreContext): Persistence;
+const DATABASE_ISSUES: Partial<Record<ReadStatus, LoadIssue>> = {
+    unreadable: "databaseUnreadable",
+    partial: "recordsUnreadable",
+    newerVersion: "newerVersion",
+};
+
+const SETTINGS_ISSUES: Partial<Record<ReadStatus, LoadIssue>> = {
+    unreadable: "settingsUnreadable",
+    partial: "settingsUnreadable",
+    newerVersion: "settingsUnreadable",
+};
+
+export function createPersistence(context: StoreContext): Persistence {
+    const { services, databaseStore, settingsStore, reportError } = context;
+    const loadStore = createStore<LoadState>(() => ({ isLoaded: false, issues: [] }));
+    const repository = createRepository(services, databaseStore, settingsStore);
+    const { scheduleSave, flushWrites } = createAutosave(repository, reportError, updateIssues);
+    let loadPromise: Promise<void> | undefined;
+
+    function updateIssues(): void {
+        const { database, settings } = repository.getStatuses();
+        const issues = [DATABASE_ISSUES[database], SETTINGS_ISSUES[settings]].filter((issue) => issue !== undefined);
+        if (!hasSameItems(issues, loadStore.getState().issues)) loadStore.setState({ issues });
+    }
+
+    async function loadAndSubscribe(): Promise<void> {
+        await repository.loadAtLaunch();
+        databaseStore.subscribe(scheduleSave);
+        settingsStore.subscribe(scheduleSave);
+        // A first run and a recovery leave data to write, and any launch can lack a snapshot.
+        scheduleSave();
+        updateIssues();
+        loadStore.setState({ isLoaded: true });
+    }
+
+    async function resetDatabase(): Promise<boolean> {
+        if (isSettingsLocked(context)) {
+            reportError(new UserError("settingsLocked"));
+            return false;
+        }
+        try {
+            await repository.resetDatabase();
+            return true;
+        } catch (cause) {
+            logFailure("resetDatabase", cause);
+            reportError(new UserError("resetFailed", { cause }));
+            return false;
+        } finally {
+            updateIssues();
+        }
+    }
+
+    return {
+        loadStore,
+        async commitDraftFiles(cards, applyDrafts) {
+            try {
+                return await repository.commitDraftFiles(cards, applyDrafts);
+            } catch (cause) {
+                logFailure("commitDraftFiles", cause);
+                reportError(new UserError("saveFailed", { cause }));
+                return false;
+            }
+        },
+        actions: {
+            ...createMediaImporter(services),
+            loadData: () => (loadPromise ??= loadAndSubscribe()),
+            retryLoad: () => repository.reloadDocuments().then(updateIssues),
+            flushWrites,
+            resetDatabase,
+            discardDraftFiles: (paths) => logRejection("discardDraftFiles", repository.deleteDraftFiles(paths)),
+            savePendingDraft: (draft) => logRejection("savePendingDraft", repository.savePendingDraft(draft)),
+            async loadPendingDraft() {
+                try {
+                    return await repository.loadPendingDraft();
+                } catch (error) {
+                    logFailure("loadPendingDraft", error);
+                    return null;
+                }
+            },
+            clearPendingDraft: () => logRejection("clearPendingDraft", repository.clearPendingDraft()),
+        },
+    };
+}
