@@ -1,0 +1,107 @@
+import { screen } from "@testing-library/react-native";
+import * as SplashScreen from "expo-splash-screen";
+import { AccessibilityInfo } from "react-native";
+import { createFakeServices } from "@/test/fakes/fakeServices";
+import { buildCard, buildDatabase } from "@/test/helpers/builders";
+import { openTab, pressButton } from "@/test/helpers/interactions";
+import { renderApp } from "@/test/helpers/renderApp";
+
+jest.mock("expo-splash-screen", () => ({ preventAutoHideAsync: jest.fn(), hide: jest.fn() }));
+jest.mock("@/services/logger");
+
+const database = buildDatabase({ cards: [buildCard("Grandma")] });
+
+afterEach(() => jest.clearAllMocks());
+
+describe("splash screen", () => {
+    it("stays while the data is loading", async () => {
+        const services = createFakeServices();
+        services.keyValueStore.getItem = () => new Promise(() => {});
+        await renderApp({ services });
+        expect(SplashScreen.hide).not.toHaveBeenCalled();
+    });
+
+    it("hides when the data has loaded", async () => {
+        await renderApp();
+        expect(SplashScreen.hide).toHaveBeenCalledTimes(1);
+    });
+});
+
+it("shows the interface in Japanese on a Japanese device", async () => {
+    await renderApp({ services: createFakeServices({ deviceLanguage: "ja" }) });
+    expect(screen.getByRole("heading", { name: "いっぽ" })).toBeOnTheScreen();
+});
+
+describe("after a failed read", () => {
+    async function launchWithUnreadableDatabase() {
+        const services = createFakeServices();
+        const { getItem } = services.keyValueStore;
+        services.keyValueStore.getItem = (key) =>
+            key === "database" ? Promise.reject(new Error("EIO")) : getItem(key);
+        await renderApp({ database, services });
+        return { restoreReads: () => (services.keyValueStore.getItem = getItem) };
+    }
+
+    it("tells the supporter", async () => {
+        await launchWithUnreadableDatabase();
+        expect(screen.getByText("Your cards could not be opened")).toBeOnTheScreen();
+    });
+
+    it("shows the starter cards on Continue", async () => {
+        await launchWithUnreadableDatabase();
+        await pressButton("Continue");
+        await openTab("Talk");
+        expect(screen.getByRole("button", { name: "Help me" })).toBeOnTheScreen();
+    });
+
+    it("shows the stored cards when Try again can read them", async () => {
+        const { restoreReads } = await launchWithUnreadableDatabase();
+        restoreReads();
+        await pressButton("Try again");
+        await openTab("Talk");
+        expect(screen.getByRole("button", { name: "Grandma" })).toBeOnTheScreen();
+    });
+
+    it("says so when Try again fails too", async () => {
+        await launchWithUnreadableDatabase();
+        await pressButton("Try again");
+        expect(screen.getByText("The data still cannot be opened")).toBeOnTheScreen();
+    });
+});
+
+describe("after a render error", () => {
+    function ThrowingPager() {
+        throw new Error("render failed");
+    }
+
+    beforeEach(async () => {
+        jest.spyOn(console, "error").mockImplementation(() => {});
+        await renderApp({ database, services: createFakeServices({ Pager: ThrowingPager }) });
+        await openTab("Talk");
+    });
+    afterEach(() => console.error.mockRestore());
+
+    it("shows the error screen", () => {
+        expect(screen.getByText("Something went wrong")).toBeOnTheScreen();
+    });
+
+    it("returns to Top on Try again", async () => {
+        await pressButton("Try again");
+        expect(screen.getByRole("button", { name: "Steps" })).toBeOnTheScreen();
+    });
+});
+
+describe("toasts", () => {
+    beforeEach(() => renderApp({ settings: { cardEditLock: true }, database }));
+
+    it("are announced to screen readers", async () => {
+        await openTab("Create a card");
+        expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith("Card editing is locked");
+    });
+
+    it("do not stack", async () => {
+        await openTab("Create a card");
+        await openTab("Create a card");
+        expect(screen.getAllByText("Card editing is locked")).toHaveLength(1);
+    });
+});
