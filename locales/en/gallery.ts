@@ -1,1 +1,3 @@
-export const gallery = {};
+export const gallery = {
+    edit: "Edit",
+};

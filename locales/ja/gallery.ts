@@ -1,3 +1,5 @@
 import type { en } from "../en";
 
-export const gallery: typeof en.gallery = {};
+export const gallery: typeof en.gallery = {
+    edit: "編集",
+};
