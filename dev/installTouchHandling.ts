@@ -1,0 +1,56 @@
+/** A touch that rests this long before it moves is a drag. It must not exceed the app's shortest long press. */
+const LONG_PRESS_MS = 250;
+
+/** gesture-handler sets `touch-action: none` inline, which would stop a list from scrolling under its cards. */
+const TOUCH_STYLES = "* { touch-action: pan-x pan-y !important; -webkit-touch-callout: none; }";
+
+type Axis = "x" | "y";
+
+function isScrollable(element: Element, axis: Axis): boolean {
+    const overflow = getComputedStyle(element).getPropertyValue(`overflow-${axis}`);
+    const hasOverflow =
+        axis === "x" ? element.scrollWidth > element.clientWidth : element.scrollHeight > element.clientHeight;
+    return hasOverflow && ["auto", "scroll"].includes(overflow);
+}
+
+function isScrollGesture(startEvent: TouchEvent, firstMoveEvent: TouchEvent): boolean {
+    const start = startEvent.touches[0];
+    const current = firstMoveEvent.touches[0];
+    if (!start || !current || firstMoveEvent.timeStamp - startEvent.timeStamp >= LONG_PRESS_MS) return false;
+
+    const axis = Math.abs(current.clientX - start.clientX) > Math.abs(current.clientY - start.clientY) ? "x" : "y";
+    return firstMoveEvent.composedPath().some((target) => target instanceof Element && isScrollable(target, axis));
+}
+
+/**
+ * A browser takes over every moving touch and cancels its pointer events. This lets it do so only where a phone would
+ * scroll: the touch moves at once, along the axis of a scrollable ancestor. Other touches stay with gesture-handler.
+ */
+export function installTouchHandling(): void {
+    let startEvent: TouchEvent | null = null;
+    let isScrolling: boolean | null = null;
+
+    function handleTouchStart(event: TouchEvent): void {
+        if (event.touches.length > 1) return;
+        startEvent = event;
+        isScrolling = null;
+        // Touch events keep their first target, and no longer reach the document once React removes that element.
+        (event.target as HTMLElement).addEventListener("touchmove", handleTouchMove, { passive: false });
+    }
+
+    function handleTouchMove(event: TouchEvent): void {
+        isScrolling ??= startEvent !== null && isScrollGesture(startEvent, event);
+        if (!isScrolling && event.cancelable) event.preventDefault();
+    }
+
+    const styleElement = document.createElement("style");
+    styleElement.textContent = TOUCH_STYLES;
+    document.head.append(styleElement);
+
+    document.addEventListener("touchstart", handleTouchStart, { capture: true, passive: false });
+    // The context menu and the browser's own image dragging would both cancel a long press.
+    document.addEventListener("dragstart", (event) => event.preventDefault());
+    document.addEventListener("contextmenu", (event) => {
+        if (event.pointerType === "touch") event.preventDefault();
+    });
+}

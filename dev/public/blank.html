@@ -1,0 +1,3 @@
+<!doctype html>
+<!-- Browser tests seed this origin's storage from here, while the app is not running. -->
+<title>Blank page</title>
