@@ -1,6 +1,10 @@
 import * as z from "zod/mini";
+import { MAX_CARD_NAME_LENGTH, MAX_CARD_TEXT_LENGTH } from "@/constants/limits";
 import { getOtherLanguage, type Language } from "./language";
+import { memoizeByReference } from "./memoize";
+import { findNameIssue } from "./name";
 import { createSearchMatcher, normalizeSearchText } from "./search";
+import { UserError } from "./userError";
 
 export const DEFAULT_CARD_COLOR = "#FFFFFF";
 export const TIMER_PRESET_SECONDS = [10, 20, 30, 60, 120, 180, 300, 600, 900, 1200, 1800] as const;
@@ -61,7 +65,19 @@ export function getMediaPaths(card: Pick<Card, "visualPath" | "thumbnailPath" | 
         .filter((path) => getBundledImageId(path) === null);
 }
 
+/** Throws unless `card` has a name, respects the length limits and would pass the validation of the next load. */
+export function validateCard(card: Card): Card {
+    const nameIssues = Object.values(card.nameByLang).map((name = "") => findNameIssue(name, MAX_CARD_NAME_LENGTH));
+    const isTooLong = [...nameIssues, findNameIssue(card.text ?? "", MAX_CARD_TEXT_LENGTH)].includes("tooLong");
+    if (isTooLong || nameIssues.every((issue) => issue === "blank")) throw new UserError("invalidName");
+    return cardSchema.parse(card);
+}
+
+const getSearchText = memoizeByReference((card: Card) =>
+    normalizeSearchText(Object.values(card.nameByLang).join("\n")),
+);
+
 export function searchCards(cards: Card[], query: string): Card[] {
     const isMatch = createSearchMatcher(query);
-    return cards.filter((card) => isMatch(normalizeSearchText(Object.values(card.nameByLang).join("\n"))));
+    return cards.filter((card) => isMatch(getSearchText(card)));
 }

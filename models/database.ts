@@ -1,5 +1,6 @@
-import type { Card, CardContent } from "./card";
-import { indexById, updateById } from "./list";
+import { validateCard, type Card, type CardContent } from "./card";
+import { hasSameItems, indexById, updateById } from "./list";
+import { memoizeByReference } from "./memoize";
 import { setCardPages, type Page } from "./page";
 import { filterCardReferences, referencesCard, type StepSet, type StepSetContent } from "./stepSet";
 
@@ -10,23 +11,42 @@ export interface Database {
     stepSets: StepSet[];
 }
 
-const cardIndexCache = new WeakMap<Card[], Map<string, Card>>();
+const getCardsById = memoizeByReference(indexById<Card>);
 
 export function findCard({ cards }: Database, cardId: string): Card | undefined {
-    let cardsById = cardIndexCache.get(cards);
-    if (!cardsById) {
-        cardsById = indexById(cards);
-        cardIndexCache.set(cards, cardsById);
-    }
-    return cardsById.get(cardId);
+    return getCardsById(cards).get(cardId);
+}
+
+/** Keeps a late action from restoring a deleted card, whose media is gone, or from leaving a dangling id. */
+export function assertCardExists(database: Database, cardId: string): void {
+    if (!findCard(database, cardId)) throw new Error(`assertCardExists: no card has cardId "${cardId}"`);
+}
+
+export function hasSameRecords(left: Database, right: Database): boolean {
+    return (
+        hasSameItems(left.cards, right.cards) &&
+        hasSameItems(left.pages, right.pages) &&
+        hasSameItems(left.stepSets, right.stepSets)
+    );
 }
 
 /** Replaces the content of the card `cardId`, or appends a new card with that id. */
 export function upsertCard(database: Database, cardId: string, content: CardContent, updatedAt: string): Database {
-    const cards = findCard(database, cardId)
-        ? updateById(database.cards, cardId, (card) => ({ ...card, ...content, updatedAt }))
-        : [...database.cards, { ...content, id: cardId, isSeed: false, createdAt: updatedAt, updatedAt }];
+    const previous = findCard(database, cardId);
+    const { isSeed = false, createdAt = updatedAt } = previous ?? {};
+    const card = validateCard({ ...content, id: cardId, isSeed, createdAt, updatedAt });
+    const cards = previous ? updateById(database.cards, cardId, () => card) : [...database.cards, card];
     return { ...database, cards };
+}
+
+export function setCardVoice(
+    database: Database,
+    cardId: string,
+    voicePath: string | null,
+    updatedAt: string,
+): Database {
+    assertCardExists(database, cardId);
+    return { ...database, cards: updateById(database.cards, cardId, (card) => ({ ...card, voicePath, updatedAt })) };
 }
 
 export function deleteCard(database: Database, cardId: string, updatedAt: string): Database {

@@ -7,21 +7,17 @@ import {
     MAX_STEP_SET_COUNT,
 } from "@/constants/limits";
 import type { Database } from "./database";
+import { memoizeByReference } from "./memoize";
 import { UserError, type UserErrorCode } from "./userError";
 
 /** An upper bound for the stored document's keys, `schemaVersion` and `revision`. */
 const ENVELOPE_BYTE_COUNT = 256;
 
-const byteCountCache = new WeakMap<object, number>();
+const textEncoder = new TextEncoder();
 
-function getRecordByteCount(record: object): number {
-    let byteCount = byteCountCache.get(record);
-    if (byteCount === undefined) {
-        byteCount = new TextEncoder().encode(`${JSON.stringify(record)},`).length;
-        byteCountCache.set(record, byteCount);
-    }
-    return byteCount;
-}
+const getRecordByteCount = memoizeByReference(
+    (record: object) => textEncoder.encode(`${JSON.stringify(record)},`).length,
+);
 
 function getDatabaseByteCount({ cards, pages, stepSets }: Database): number {
     return [...cards, ...pages, ...stepSets].reduce(

@@ -103,12 +103,14 @@ export function mergeDatabases(current: Database, recovered: Database, base: Dat
             resolveStepSetConflict(currentSet, recoveredSet, restoredCardIds),
     });
 
-    // A card that `recovered` lacks stays when the user has put it on a page or in a step set since.
+    // A card that one side deleted stays while a page or a step set of the other side refers to it.
     const cardsById = indexById(cards);
     const isReferenced = (cardId: string) =>
         pages.some((page) => page.cardIds.includes(cardId)) ||
         stepSets.some((stepSet) => referencesCard(stepSet, cardId));
-    const retainedCards = current.cards.filter((card) => !cardsById.has(card.id) && isReferenced(card.id));
+    const retainedCards = [...indexById([...current.cards, ...recovered.cards]).values()].filter(
+        (card) => !cardsById.has(card.id) && isReferenced(card.id),
+    );
 
     return { cards: [...cards, ...retainedCards], pages, stepSets };
 }

@@ -1,5 +1,5 @@
 import { MAX_PAGE_NAME_LENGTH } from "@/constants/limits";
-import type { CardContent } from "./card";
+import { validateCard, type CardContent } from "./card";
 import type { Database } from "./database";
 import { truncateName } from "./name";
 import { addPage } from "./page";
@@ -15,7 +15,7 @@ export interface Manual {
 
 export function addManual(database: Database, manual: Manual, createdAt: string): Database {
     const { name, pageId, stepSetId } = manual;
-    const cards = manual.cards.map((card) => ({ ...card, isSeed: false, createdAt, updatedAt: createdAt }));
+    const cards = manual.cards.map((card) => validateCard({ ...card, isSeed: false, createdAt, updatedAt: createdAt }));
     const cardIds = cards.map((card) => card.id);
     return {
         cards: [...database.cards, ...cards],

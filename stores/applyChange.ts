@@ -1,4 +1,4 @@
-import type { Database } from "@/models/database";
+import { hasSameRecords, type Database } from "@/models/database";
 import { assertWithinLimits } from "@/models/databaseLimits";
 import { assertUnlocked } from "@/models/editLocks";
 import { UserError } from "@/models/userError";
@@ -25,7 +25,7 @@ export function createApplyChange(context: StoreContext, guard: "editLocks" | "s
             if (guard === "editLocks") assertUnlocked(previous, next, settingsStore.getState());
             if (guard === "settingsLock" && isSettingsLocked(context)) throw new UserError("settingsLocked");
             assertWithinLimits(previous, next);
-            databaseStore.setState(next);
+            if (!hasSameRecords(previous, next)) databaseStore.setState(next);
             return true;
         } catch (error) {
             reportError(error);

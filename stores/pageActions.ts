@@ -1,3 +1,4 @@
+import { assertCardExists } from "@/models/database";
 import { moveNamedItem } from "@/models/namedList";
 import {
     addCardToPage,
@@ -17,6 +18,13 @@ export function createPageActions({ services }: StoreContext, applyChange: Apply
         return applyChange(({ pages }) => ({ pages: change(pages) }));
     }
 
+    function changeCardPages(cardId: string, change: (pages: Page[]) => Page[]): boolean {
+        return applyChange((database) => {
+            assertCardExists(database, cardId);
+            return { pages: change(database.pages) };
+        });
+    }
+
     return {
         /** Returns the id of the new page, or null when it is refused. */
         addPage(name: string): string | null {
@@ -28,9 +36,9 @@ export function createPageActions({ services }: StoreContext, applyChange: Apply
             changePages((pages) => moveNamedItem(pages, fromIndex, toIndex)),
         deletePage: (pageId: string) => changePages((pages) => deletePage(pages, pageId)),
         copyCardToPage: (cardId: string, pageId: string) =>
-            changePages((pages) => addCardToPage(pages, cardId, pageId)),
+            changeCardPages(cardId, (pages) => addCardToPage(pages, cardId, pageId)),
         moveCardToPage: (cardId: string, fromPageId: string, toPageId: string) =>
-            changePages((pages) => moveCardToPage(pages, cardId, fromPageId, toPageId)),
+            changeCardPages(cardId, (pages) => moveCardToPage(pages, cardId, fromPageId, toPageId)),
         moveCardWithinPage: (pageId: string, fromIndex: number, toIndex: number) =>
             changePages((pages) => moveCardWithinPage(pages, pageId, fromIndex, toIndex)),
         removeCardFromPage: (cardId: string, pageId: string) =>
