@@ -22,6 +22,17 @@ export async function listStaleDraftFiles(fileStore: FileStore): Promise<string[
     return paths.includes(PENDING_DRAFT_PATH) ? [] : paths;
 }
 
+/** Deletes a pending draft that cannot be parsed, which would otherwise keep the stale draft files forever. */
+export async function readPendingDraft(fileStore: FileStore): Promise<unknown> {
+    const text = await fileStore.readText(PENDING_DRAFT_PATH);
+    try {
+        return text === null ? null : JSON.parse(text);
+    } catch (error) {
+        await fileStore.deleteFile(PENDING_DRAFT_PATH);
+        throw error;
+    }
+}
+
 /** Moves the draft files of `cards` into `media/`, and back when a move rejects or `applyDrafts` returns false. */
 export async function moveDraftFiles(
     fileStore: FileStore,

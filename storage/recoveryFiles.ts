@@ -4,7 +4,10 @@ import { writeFileAtomically } from "./files";
 import type { DocumentCopies } from "./readDocument";
 import type { DocumentName, StorageServices } from "./types";
 
-/** Every load tries to merge a `pending` file. The app never reads an `archived` file. */
+/**
+ * A recovery file is `recovery/<kind>-<document>-<groupId>-<index>.json`. A group holds the copies of one read, newest
+ * first. Every load tries to merge a `pending` file. The app never reads an `archived` file.
+ */
 type RecoveryKind = "pending" | "archived";
 
 /**
@@ -20,7 +23,9 @@ export async function preserveUnusableCopies<Data>(
         throw new Error(`preserveUnusableCopies: a read of document "${name}" still rejects`);
     }
 
-    const createFileName = (kind: RecoveryKind) => `${kind}-${name}-${crypto.createUuid()}.json`;
+    const groupId = crypto.createUuid();
+    let index = 0;
+    const createFileName = (kind: RecoveryKind) => `${kind}-${name}-${groupId}-${index++}.json`;
 
     async function preserveText(copy: DocumentCopy<Data>): Promise<void> {
         if (copy.status === "valid" || !("text" in copy)) return;
@@ -35,9 +40,16 @@ export async function preserveUnusableCopies<Data>(
     }
 }
 
+/** Lists each group's newest copy first. */
 export async function listPendingFiles(fileStore: FileStore, name: DocumentName): Promise<string[]> {
     const paths = await fileStore.listFiles("recovery");
-    return paths.filter((path) => path.startsWith(`recovery/pending-${name}-`));
+    return paths.filter((path) => path.startsWith(`recovery/pending-${name}-`)).sort();
+}
+
+/** True when `path` is an older copy in the group of `newerPath`. */
+export function isSupersededBy(path: string, newerPath: string): boolean {
+    const groupPrefix = newerPath.slice(0, newerPath.lastIndexOf("-") + 1);
+    return path.startsWith(groupPrefix) && path > newerPath;
 }
 
 export function archivePendingFile(fileStore: FileStore, path: string): Promise<void> {

@@ -9,6 +9,7 @@ import {
     listStaleDraftFiles,
     moveDraftFiles,
     PENDING_DRAFT_PATH,
+    readPendingDraft,
     type ApplyDrafts,
     type DraftCard,
 } from "./draftFiles";
@@ -34,10 +35,18 @@ export function createRepository(
     const isStoreErased = async () =>
         (await keyValueStore.getItem("database")) === null && ((await hasFiles("snapshots")) || (await hasMedia()));
 
-    const databaseDefinition = createDatabaseDefinition(deviceLanguage);
-    const settingsDefinition = createSettingsDefinition(deviceLanguage);
-    const database = createStoredDocument(services, databaseDefinition, databaseState, hasMedia);
-    const settings = createStoredDocument(services, settingsDefinition, settingsState, isStoreErased);
+    const database = createStoredDocument({
+        services,
+        definition: createDatabaseDefinition(deviceLanguage),
+        state: databaseState,
+        isDataExpected: hasMedia,
+    });
+    const settings = createStoredDocument({
+        services,
+        definition: createSettingsDefinition(deviceLanguage),
+        state: settingsState,
+        isDataExpected: isStoreErased,
+    });
     const mediaFiles = createMediaFiles(fileStore, database, databaseState);
 
     let needsMediaProtection = false;
@@ -54,7 +63,7 @@ export function createRepository(
     }
 
     async function loadDocuments(): Promise<void> {
-        await Promise.all([database.load(), settings.load()]);
+        await Promise.all([database.loadState(), settings.loadState()]);
         mediaFiles.trackReferencedMedia();
     }
 
@@ -90,11 +99,11 @@ export function createRepository(
         saveDatabase: withMutex(async () => {
             if (!database.hasUnsavedChanges()) return;
             await ensureMediaProtection();
-            await database.save();
+            await database.saveState();
             await logRejection("deleteOrphanedMedia", mediaFiles.deleteOrphanedMedia());
         }),
 
-        saveSettings: withMutex(settings.save),
+        saveSettings: withMutex(settings.saveState),
 
         /** Never rejects: the stored values are intact, and the next call tries again. */
         updateSnapshots: withMutex(async () => {
@@ -121,10 +130,7 @@ export function createRepository(
         deleteStaleDraftFiles: withMutex(() => deleteFiles(fileStore, staleDraftPaths.splice(0))),
 
         savePendingDraft: withMutex((draft: unknown) => fileStore.writeText(PENDING_DRAFT_PATH, JSON.stringify(draft))),
-        loadPendingDraft: withMutex(async (): Promise<unknown> => {
-            const text = await fileStore.readText(PENDING_DRAFT_PATH);
-            return text === null ? null : JSON.parse(text);
-        }),
+        loadPendingDraft: withMutex(() => readPendingDraft(fileStore)),
         clearPendingDraft: withMutex(() => fileStore.deleteFile(PENDING_DRAFT_PATH)),
     };
 }

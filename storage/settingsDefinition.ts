@@ -5,6 +5,8 @@ import type { DocumentDefinition } from "./types";
 
 const SETTING_KEYS = Object.keys(settingsSchema.shape) as (keyof Settings)[];
 
+const EDIT_LOCKS_ON = { cardEditLock: true, stepsEditLock: true };
+
 const fieldsSchema = z.record(z.string(), z.unknown());
 
 function copyFields(target: Settings, source: Record<string, unknown>, keys: (keyof Settings)[]): Settings {
@@ -18,7 +20,7 @@ function removeUnusableLock(settings: Settings): Settings {
 }
 
 export function createSettingsDefinition(language: Language): DocumentDefinition<Settings> {
-    const createFallbackData = () => ({ ...createDefaultSettings(language), cardEditLock: true, stepsEditLock: true });
+    const createFallbackData = () => ({ ...createDefaultSettings(language), ...EDIT_LOCKS_ON });
 
     return {
         name: "settings",
@@ -32,7 +34,7 @@ export function createSettingsDefinition(language: Language): DocumentDefinition
 
             const settings = copyFields(olderData ?? createFallbackData(), fields, validKeys);
             const isComplete = validKeys.length === SETTING_KEYS.length;
-            return { data: isComplete ? settings : removeUnusableLock(settings), isComplete };
+            return { data: isComplete ? settings : removeUnusableLock({ ...settings, ...EDIT_LOCKS_ON }), isComplete };
         },
 
         mergeData(current, recovered, base) {

@@ -2,8 +2,6 @@ import type { FileStore } from "@/services/types";
 import { deleteFiles, getStagingPath, writeFileAtomically } from "./files";
 import type { DocumentName } from "./types";
 
-const SNAPSHOT_COUNT = 2;
-
 export interface Snapshot {
     path: string;
     revision: number;
@@ -19,6 +17,12 @@ export async function listSnapshots(fileStore: FileStore, name: DocumentName): P
         .sort((left, right) => right.revision - left.revision);
 }
 
+/** Keeps only the newest snapshot. */
+export async function deleteOlderSnapshot(fileStore: FileStore, name: DocumentName): Promise<void> {
+    const [newestSnapshot] = await listSnapshots(fileStore, name);
+    if (newestSnapshot) await deleteSnapshotsBefore(fileStore, name, newestSnapshot.revision);
+}
+
 /** Replaces the older of the two snapshots. */
 export async function writeSnapshot(
     fileStore: FileStore,
@@ -26,10 +30,8 @@ export async function writeSnapshot(
     revision: number,
     text: string,
 ): Promise<void> {
+    await deleteOlderSnapshot(fileStore, name);
     await writeFileAtomically(fileStore, "snapshots", `${name}-${revision}.json`, text);
-    const snapshots = await listSnapshots(fileStore, name);
-    const surplusPaths = snapshots.slice(SNAPSHOT_COUNT).map(({ path }) => path);
-    await deleteFiles(fileStore, surplusPaths);
 }
 
 /** Also deletes the staging file of an interrupted write, which can hold old data. */

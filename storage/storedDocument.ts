@@ -1,124 +1,93 @@
-import { logFailure, logRejection } from "@/services/logger";
-import { isUsableCopy, readCopy, serializeDocument, type Envelope } from "./documentCopy";
-import { getReadStatus, readCopies, selectNewestData, type ReadStatus, type RevisionData } from "./readDocument";
-import { archivePendingFile, listPendingFiles, preserveUnusableCopies } from "./recoveryFiles";
-import { deleteSnapshotsBefore, listSnapshots, writeSnapshot } from "./snapshots";
-import type { DocumentDefinition, DocumentState, StorageServices } from "./types";
+import { logRejection } from "@/services/logger";
+import { serializeDocument } from "./documentCopy";
+import { createDocumentLoader } from "./documentLoader";
+import type { DocumentCopies, RevisionData } from "./readDocument";
+import { preserveUnusableCopies } from "./recoveryFiles";
+import { deleteOlderSnapshot, deleteSnapshotsBefore, listSnapshots, writeSnapshot } from "./snapshots";
+import type { DocumentOptions } from "./types";
 
-/**
- * Keeps `state`, one stored value and its snapshots in step. The caller holds the mutex during every call.
- * When no copy exists, `isDataExpected` distinguishes lost data from a first run.
- */
-export function createStoredDocument<Data>(
-    services: StorageServices,
-    definition: DocumentDefinition<Data>,
-    state: DocumentState<Data>,
-    isDataExpected: () => Promise<boolean>,
-) {
+/** Synchronizes `state`, one stored value and its snapshots. The caller holds the mutex during every call. */
+export function createStoredDocument<Data>(options: DocumentOptions<Data>) {
+    const { services, definition, state } = options;
     const { keyValueStore, fileStore } = services;
     const { name } = definition;
+    const loader = createDocumentLoader(options);
 
-    let status: ReadStatus = "missing";
     let highestRevision = 0;
-    /** The content of the stored value. Null while a write could overwrite data that `state` lacks. */
-    let stored: Envelope<Data> | null = null;
-    /** The newest data that a read returned. */
-    let loaded: RevisionData<Data> | null = null;
-    /** The data that the changes in `state` started from. Null before the first read. */
-    let baseData: Data | null = null;
+    let isResetPending = false;
+    /** False while a write could destroy data that is neither in `state` nor under `recovery/`. */
+    let canOverwrite = false;
+    /** The content of the stored value. Null when that is unusable, outdated, or unknown after a failed write. */
+    let stored: RevisionData<Data> | null = null;
     /** While `state` holds this object, there is nothing to write. */
     let cleanData: Data | null = state.getState();
-    /** Pending recovery files that `state` includes. The next write archives them. */
-    const mergedPaths = new Set<string>();
 
-    async function isDataLost(): Promise<boolean> {
-        try {
-            return await isDataExpected();
-        } catch (error) {
-            logFailure("isDataExpected", error);
-            return true;
-        }
-    }
+    const hasUnsavedChanges = () => state.getState() !== cleanData;
 
-    async function readIntoState() {
-        const copies = await readCopies(services, definition);
-        const readStatus = getReadStatus(copies);
-        status = readStatus === "missing" && (await isDataLost()) ? "unreadable" : readStatus;
-        highestRevision = Math.max(highestRevision, copies.highestRevision);
-        loaded = selectNewestData(definition, copies, loaded);
-
-        const data = loaded?.data ?? createDefaultData();
-        const hasChanges = baseData !== null && state.getState() !== baseData;
-        state.setState(baseData && hasChanges ? definition.mergeData(state.getState(), data, baseData) : data, true);
-        baseData = data;
-
+    async function readDocument(): Promise<DocumentCopies<Data>> {
+        const { copies, data } = await loader.readIntoState();
         const { storedCopy, snapshotCopies } = copies;
+        highestRevision = Math.max(highestRevision, copies.highestRevision);
+
         if (storedCopy.status === "valid" && snapshotCopies?.size === 0) {
-            stored = { revision: storedCopy.revision, isResetPending: storedCopy.isResetPending, data };
+            stored = { revision: storedCopy.revision, data };
+            isResetPending = storedCopy.isResetPending;
+            canOverwrite = true;
         }
-        // Only a change by the user replaces an unusable document. An absent one is written without a change.
-        const needsWrite = storedCopy.status === "missing" && (status === "missing" || status === "complete");
-        cleanData = needsWrite ? null : data;
+
+        // A first run and data from a snapshot are written at once. The fallback data waits for a change by the user.
+        const isDataIntact = loader.getStatus() === "missing" || loader.getStatus() === "complete";
+        cleanData = storedCopy.status === "missing" && isDataIntact ? null : data;
         return copies;
     }
 
-    function createDefaultData(): Data {
-        if (status === "missing") return definition.createFirstRunData();
-        return baseData ?? definition.createFallbackData();
-    }
-
-    async function mergePendingFiles(): Promise<void> {
-        const paths = await listPendingFiles(fileStore, name);
-        for (const path of paths.filter((pendingPath) => !mergedPaths.has(pendingPath))) {
-            const copy = await readCopy(definition, () => fileStore.readText(path));
-            if (!isUsableCopy(copy)) continue;
-            state.setState(definition.mergeData(state.getState(), copy.data, definition.createFallbackData()), true);
-            mergedPaths.add(path);
-            status = copy.status === "valid" ? "complete" : "partial";
-        }
-    }
-
-    async function writeStoredValue(data: Data, isResetPending: boolean): Promise<void> {
-        // A rejected write can still reach the disk, so its revision is not used again.
+    async function writeStoredValue(data: Data, willResetBePending: boolean): Promise<void> {
+        // A write that rejects can still reach the disk.
         highestRevision += 1;
-        const envelope = { revision: highestRevision, isResetPending, data };
-        await keyValueStore.setItem(name, serializeDocument(envelope));
-        stored = envelope;
+        stored = null;
+        cleanData = null;
+
+        const next = { revision: highestRevision, data };
+        await keyValueStore.setItem(name, serializeDocument({ ...next, isResetPending: willResetBePending }));
+        stored = next;
         cleanData = data;
+        isResetPending = willResetBePending;
     }
 
     async function updateSnapshot(): Promise<void> {
         if (!stored) return;
         const [newestSnapshot] = await listSnapshots(fileStore, name);
         if (newestSnapshot?.revision === stored.revision) return;
-        await writeSnapshot(fileStore, name, stored.revision, serializeDocument(stored));
+        await writeSnapshot(fileStore, name, stored.revision, serializeDocument({ ...stored, isResetPending: false }));
     }
 
-    const isResetPending = () => stored?.isResetPending ?? false;
-    const hasUnsavedChanges = () => state.getState() !== cleanData;
-
     return {
-        getStatus: () => status,
+        getStatus: loader.getStatus,
         getStoredData: () => stored?.data ?? null,
-        isResetPending,
+        isResetPending: () => isResetPending,
         hasUnsavedChanges,
         updateSnapshot,
 
         /** Fills `state`. A later call merges what has become readable since. Never rejects. */
-        async load(): Promise<void> {
-            if (!stored) await readIntoState();
-            if (!isResetPending()) await logRejection("mergePendingFiles", mergePendingFiles());
+        async loadState(): Promise<void> {
+            if (!canOverwrite) await readDocument();
+            if (!isResetPending) await logRejection("mergePendingFiles", loader.mergePendingFiles());
         },
 
-        async save(): Promise<void> {
+        async saveState(): Promise<void> {
             if (!hasUnsavedChanges()) return;
-            if (!stored) await preserveUnusableCopies(services, name, await readIntoState());
-            await writeStoredValue(state.getState(), isResetPending());
+            if (!canOverwrite) await preserveUnusableCopies(services, name, await readDocument());
+            canOverwrite = true;
 
-            for (const path of mergedPaths) {
-                await archivePendingFile(fileStore, path);
-                mergedPaths.delete(path);
+            const wasStoredValueValid = stored !== null;
+            try {
+                await writeStoredValue(state.getState(), isResetPending);
+            } catch (error) {
+                // On a full disk this frees the space for the retry, without which no card could be deleted.
+                if (wasStoredValueValid) await logRejection("deleteSnapshot", deleteOlderSnapshot(fileStore, name));
+                throw error;
             }
+            await logRejection("archiveMergedFiles", loader.archiveMergedFiles());
         },
 
         /** Leaves no snapshot that is older than the stored value, also when a full disk prevents a new one. */
@@ -134,13 +103,14 @@ export function createStoredDocument<Data>(
             highestRevision = Math.max(highestRevision, newestSnapshot?.revision ?? 0);
             const data = definition.createFirstRunData();
             await writeStoredValue(data, true);
+
+            canOverwrite = true;
+            loader.clearRecoveryState();
             state.setState(data, true);
-            status = "complete";
-            mergedPaths.clear();
         },
 
         async completeReset(): Promise<void> {
-            if (stored) await writeStoredValue(stored.data, false);
+            await writeStoredValue(state.getState(), false);
         },
     };
 }

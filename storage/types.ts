@@ -22,3 +22,11 @@ export interface DocumentState<Data> {
     getState(): Data;
     setState(data: Data, replace: true): void;
 }
+
+export interface DocumentOptions<Data> {
+    services: StorageServices;
+    definition: DocumentDefinition<Data>;
+    state: DocumentState<Data>;
+    /** Distinguishes lost data from a first run when the document has no copy. */
+    isDataExpected(): Promise<boolean>;
+}

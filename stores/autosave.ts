@@ -35,20 +35,24 @@ export function createAutosave(repository: Repository, reportError: (error: unkn
         saveTimer = undefined;
     }
 
-    async function runScheduledSave(): Promise<void> {
-        cancelTimers();
-        isSaveRequested = false;
-        isSaving = true;
-        await saveDocuments();
-        isSaving = false;
+    /** Changes made during the write are saved together in one more write. */
+    async function saveNow(): Promise<void> {
+        isSaveRequested = true;
+        if (isSaving) return;
 
-        if (isSaveRequested) scheduleSave();
-        else snapshotTimer = setTimeout(updateFiles, SNAPSHOT_DELAY_MS);
+        cancelTimers();
+        isSaving = true;
+        do {
+            isSaveRequested = false;
+            await saveDocuments();
+        } while (isSaveRequested);
+        isSaving = false;
+        snapshotTimer = setTimeout(updateFiles, SNAPSHOT_DELAY_MS);
     }
 
     function scheduleSave(): void {
-        isSaveRequested = true;
-        if (!isSaving) saveTimer ??= setTimeout(runScheduledSave, SAVE_DELAY_MS);
+        if (isSaving) isSaveRequested = true;
+        else saveTimer ??= setTimeout(saveNow, SAVE_DELAY_MS);
     }
 
     async function flushWrites(): Promise<void> {
@@ -58,5 +62,5 @@ export function createAutosave(repository: Repository, reportError: (error: unkn
         await logRejection("deleteAllOrphanedMedia", repository.deleteAllOrphanedMedia());
     }
 
-    return { scheduleSave, flushWrites };
+    return { scheduleSave, saveNow, flushWrites };
 }

@@ -1,10 +1,10 @@
 import { createStore, type StoreApi } from "zustand";
-import type { MediaVisual } from "@/models/card";
+import { getMediaPaths, type MediaVisual } from "@/models/card";
 import { hasSameItems } from "@/models/list";
 import { UserError } from "@/models/userError";
 import { logFailure, logRejection } from "@/services/logger";
 import type { PickedMedia } from "@/services/types";
-import type { ApplyDrafts, DraftCard } from "@/storage/draftFiles";
+import { isDraftPath, type ApplyDrafts, type DraftCard } from "@/storage/draftFiles";
 import { createMediaImporter } from "@/storage/mediaImport";
 import type { ReadStatus } from "@/storage/readDocument";
 import { createRepository } from "@/storage/repository";
@@ -66,7 +66,7 @@ export function createPersistence(context: StoreContext): Persistence {
     const { services, databaseStore, settingsStore, reportError } = context;
     const loadStore = createStore<LoadState>(() => ({ isLoaded: false, issues: [] }));
     const repository = createRepository(services, databaseStore, settingsStore);
-    const { scheduleSave, flushWrites } = createAutosave(repository, reportError, updateIssues);
+    const { scheduleSave, saveNow, flushWrites } = createAutosave(repository, reportError, updateIssues);
     let loadPromise: Promise<void> | undefined;
 
     function updateIssues(): void {
@@ -106,7 +106,10 @@ export function createPersistence(context: StoreContext): Persistence {
         loadStore,
         async commitDraftFiles(cards, applyDrafts) {
             try {
-                return await repository.commitDraftFiles(cards, applyDrafts);
+                const isApplied = await repository.commitDraftFiles(cards, applyDrafts);
+                // Going to the background can end and save a recording, and Android pauses timers there.
+                if (isApplied && cards.flatMap(getMediaPaths).some(isDraftPath)) void saveNow();
+                return isApplied;
             } catch (cause) {
                 logFailure("commitDraftFiles", cause);
                 reportError(new UserError("saveFailed", { cause }));

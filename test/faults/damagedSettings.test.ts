@@ -1,0 +1,71 @@
+import { createDefaultSettings } from "@/models/settings";
+import { DAMAGES, damageEveryCopy, damageSnapshots, damageStoredValue, simulateAppUpdate } from "./damage";
+import { rejectOnce } from "./faultInjector";
+import { createDevice, launchApp, relaunchApp } from "./harness";
+
+const PASSCODE_SETTINGS = { settingsLock: true, passcodeHash: "hash", passcodeSalt: "salt" };
+
+const createLockedDevice = () => createDevice({ settings: PASSCODE_SETTINGS });
+const invalidateHash = (text) => text.replace('"hash"', "7");
+
+it.each([
+    ["is missing", DAMAGES.missing],
+    ["is truncated", DAMAGES.truncated],
+    ["has a newer version", DAMAGES.newerVersion],
+    ["has an invalid hash", invalidateHash],
+])("a snapshot keeps the passcode when the stored value %s", async (_title, damage) => {
+    const device = createLockedDevice();
+    damageStoredValue(device, "settings", damage);
+
+    expect((await launchApp(device)).getSettings()).toMatchObject(PASSCODE_SETTINGS);
+});
+
+it("keeps the passcode when another field is invalid in every copy", async () => {
+    const device = createLockedDevice();
+    damageEveryCopy(device, "settings", (text) => text.replace('"cardsPerRow":3', '"cardsPerRow":99'));
+
+    expect((await launchApp(device)).getSettings()).toMatchObject({ ...PASSCODE_SETTINGS, cardsPerRow: 3 });
+});
+
+it("replaces a settings lock whose hash is lost with the edit locks", async () => {
+    const device = createLockedDevice();
+    damageEveryCopy(device, "settings", invalidateHash);
+
+    const app = await launchApp(device);
+
+    expect(app.getSettings()).toMatchObject({ settingsLock: false, cardEditLock: true, stepsEditLock: true });
+});
+
+it("applies the defaults with both edit locks and reports it when every copy is unusable", async () => {
+    const device = createLockedDevice();
+    damageEveryCopy(device, "settings", DAMAGES.truncated);
+
+    const app = await launchApp(device);
+
+    expect(app.getSettings()).toEqual({ ...createDefaultSettings("en"), cardEditLock: true, stepsEditLock: true });
+    expect(app.getIssues()).toEqual(["settingsUnreadable"]);
+});
+
+it("reports lost settings when only media files remain", async () => {
+    const device = createDevice();
+    damageEveryCopy(device, "settings", DAMAGES.missing);
+    damageEveryCopy(device, "database", DAMAGES.missing);
+
+    expect((await launchApp(device)).getIssues()).toContain("settingsUnreadable");
+});
+
+it.each([
+    ["a read that rejected once", damageSnapshots, DAMAGES.truncated, () => rejectOnce("getItem", "settings")],
+    ["a newer version", damageEveryCopy, DAMAGES.newerVersion, () => undefined],
+])("merges the passcode with a later change after %s", async (_title, applyDamage, damage, createFault) => {
+    const device = createLockedDevice();
+    applyDamage(device, "settings", damage);
+    const app = await launchApp(device, createFault());
+    app.actions.updatePreferences({ cardsPerRow: 5 });
+    await app.actions.flushWrites();
+    simulateAppUpdate(device);
+
+    const relaunchedApp = await relaunchApp(app);
+
+    expect(relaunchedApp.getSettings()).toMatchObject({ ...PASSCODE_SETTINGS, cardsPerRow: 5, cardEditLock: false });
+});
