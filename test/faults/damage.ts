@@ -1,5 +1,5 @@
 import { truncateText } from "./faultInjector";
-import { listPaths } from "./harness";
+import { listPaths } from "./queries";
 
 /** Each function maps the text of a copy to its damaged text, or to null for a lost copy. */
 export const DAMAGES = {
