@@ -2,7 +2,7 @@ import { validateCard, type Card, type CardContent } from "./card";
 import { hasSameItems, indexById, updateById } from "./list";
 import { memoizeByReference } from "./memoize";
 import { setCardPages, type Page } from "./page";
-import { filterCardReferences, referencesCard, type StepSet, type StepSetContent } from "./stepSet";
+import { filterCardReferences, hasSameContent, referencesCard, type StepSet, type StepSetContent } from "./stepSet";
 
 /** Immutable. A change keeps the identity of every record that it leaves alone; rendering and the locks rely on that. */
 export interface Database {
@@ -69,8 +69,9 @@ export function updateStepSetContent(
     updatedAt: string,
 ): Database {
     const hasCard = (cardId: string) => findCard(database, cardId) !== undefined;
-    const stepSets = updateById(database.stepSets, stepSetId, (stepSet) =>
-        filterCardReferences({ ...stepSet, ...change(stepSet), updatedAt }, hasCard),
-    );
+    const stepSets = updateById(database.stepSets, stepSetId, (stepSet) => {
+        const changed = filterCardReferences({ ...stepSet, ...change(stepSet), updatedAt }, hasCard);
+        return hasSameContent(stepSet, changed) ? stepSet : changed;
+    });
     return { ...database, stepSets };
 }

@@ -1,5 +1,6 @@
 import * as z from "zod/mini";
 import { MAX_STEP_SET_NAME_LENGTH } from "@/constants/limits";
+import { hasSameItems } from "./list";
 import { createUniqueName } from "./name";
 import { getNames, renameNamedItem } from "./namedList";
 
@@ -41,6 +42,14 @@ export function duplicateStepSet(
 export function renameStepSet(stepSets: StepSet[], stepSetId: string, name: string, updatedAt: string): StepSet[] {
     return renameNamedItem(stepSets, stepSetId, name, MAX_STEP_SET_NAME_LENGTH).map((stepSet, index) =>
         stepSet === stepSets[index] ? stepSet : { ...stepSet, updatedAt },
+    );
+}
+
+export function hasSameContent(left: StepSetContent, right: StepSetContent): boolean {
+    return (
+        hasSameItems(left.cardIds, right.cardIds) &&
+        left.coverCardId === right.coverCardId &&
+        hasSameItems(left.rewardCardIds, right.rewardCardIds)
     );
 }
 

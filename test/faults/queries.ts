@@ -18,3 +18,7 @@ export function listMissingMedia(device) {
     const referencedPaths = texts.join().match(/(?<=")(media|drafts)\/[^"]+\.\w+(?=")/g) ?? [];
     return referencedPaths.filter((path) => !device.fileStore.files.has(path));
 }
+
+export function takeOperationsNamed(app, ...operationNames) {
+    return app.takeOperations().filter((operation) => operationNames.includes(operation.split(" ")[0]));
+}

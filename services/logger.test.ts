@@ -1,0 +1,25 @@
+import { logFailure, logRejection } from "./logger";
+
+const getLoggedLines = () => console.log.mock.calls.map(([line]) => line.trim().replace(/^.*? : /, ""));
+
+beforeEach(() => jest.spyOn(console, "log").mockImplementation(() => {}));
+afterEach(() => jest.restoreAllMocks());
+
+it.each([
+    [false, new Error("Grandma"), "saveCard failed: Error"],
+    [false, "Grandma", "saveCard failed: string"],
+    [true, new SyntaxError("Grandma"), "saveCard failed: SyntaxError"],
+    [true, new Error("disk full"), "saveCard failed: Error: disk full"],
+])("logFailure with __DEV__ %s logs %p as %p", (isDevelopment, error, expected) => {
+    jest.replaceProperty(globalThis, "__DEV__", isDevelopment);
+
+    logFailure("saveCard", error);
+
+    expect(getLoggedLines()).toEqual([expected]);
+});
+
+it("logRejection logs the rejection instead of rejecting", async () => {
+    await logRejection("deleteFile", Promise.reject(new Error("busy")));
+
+    expect(getLoggedLines()).toEqual(["deleteFile failed: Error: busy"]);
+});
