@@ -25,11 +25,13 @@ export interface CatalogImage {
     id: string;
     category: ImageCategory;
     nameByLang: { en: string; ja: string };
-    /** The names in both languages, as returned by `normalizeSearchText`. */
-    normalizedNames: string[];
-    /** The keywords in both languages, as returned by `normalizeSearchText`. */
-    normalizedKeywords: string[];
+    /** The names and their aliases, as returned by `normalizeSearchText`. */
+    searchNames: string[];
+    /** Every name, alias and keyword, as returned by `normalizeSearchText`. */
+    searchText: string;
 }
+
+const TERM_SEPARATOR = "|";
 
 let cachedCatalog: CatalogImage[] | undefined;
 
@@ -39,24 +41,28 @@ export function loadImageCatalog(): CatalogImage[] {
     return cachedCatalog;
 }
 
-/** Returns the images that match `query` in either language, with name matches before keyword matches. */
+/**
+ * Returns the images that match `query` in either language: first those with an equal name, then those with a name
+ * that contains it, then those that match by keyword. A blank `query` matches every image.
+ */
 export function searchImages(images: readonly CatalogImage[], query: string): CatalogImage[] {
     const matchesQuery = createSearchMatcher(query);
-    const matches = images.filter((image) =>
-        matchesQuery([...image.normalizedNames, ...image.normalizedKeywords].join(" ")),
-    );
-    const nameMatches = matches.filter((image) => image.normalizedNames.some(matchesQuery));
-    return [...new Set([...nameMatches, ...matches])];
+    const normalizedQuery = normalizeSearchText(query).trim();
+
+    const allMatches = images.filter((image) => matchesQuery(image.searchText));
+    const nameMatches = allMatches.filter((image) => image.searchNames.some(matchesQuery));
+    const exactMatches = nameMatches.filter((image) => image.searchNames.includes(normalizedQuery));
+    return [...new Set([...exactMatches, ...nameMatches, ...allMatches])];
 }
 
-function parseCatalogRow([id, category, englishTerms, japaneseTerms]: CatalogRow): CatalogImage {
-    const [en = "", ...englishKeywords] = englishTerms.split("|");
-    const [ja = "", ...japaneseKeywords] = japaneseTerms.split("|");
+function parseCatalogRow([id, category, englishTerms, japaneseTerms, ...aliases]: CatalogRow): CatalogImage {
+    const [en = ""] = englishTerms.split(TERM_SEPARATOR);
+    const [ja = ""] = japaneseTerms.split(TERM_SEPARATOR);
     return {
         id,
         category,
         nameByLang: { en, ja },
-        normalizedNames: [en, ja].map(normalizeSearchText),
-        normalizedKeywords: [...englishKeywords, ...japaneseKeywords].map(normalizeSearchText),
+        searchNames: [en, ja, ...aliases].map(normalizeSearchText),
+        searchText: normalizeSearchText([englishTerms, japaneseTerms, ...aliases].join(TERM_SEPARATOR)),
     };
 }

@@ -5,6 +5,7 @@ import path from "node:path";
 import { STARTER_CARDS } from "@/constants/starterCards";
 
 import { buildCatalog } from "./images/buildCatalog";
+import { cropSvg } from "./images/cropSvg";
 import { generateCatalogModule, generateImageSourcesModule } from "./images/generateModules";
 import {
     getImagePath,
@@ -17,7 +18,7 @@ import { renderIdentityImage, renderPicture } from "./images/renderPng";
 import { resolveSvg } from "./images/resolveSvg";
 
 const THUMBNAIL_SIZE_PX = 480;
-const FULL_SIZE_PX = 1600;
+const FULL_SIZE_PX = 1800;
 const IDENTITY_IMAGE_NAMES = ["icon", "adaptive-icon", "monochrome-icon", "splash-icon"];
 
 function writeOutputFile(relativePath: string, content: string | Buffer): void {
@@ -33,7 +34,7 @@ async function writeStarterImage(imageId: string): Promise<void> {
 }
 
 async function writeCatalogImage(hexcode: string): Promise<void> {
-    const svg = readFileSync(getOpenMojiPath(hexcode), "utf8");
+    const svg = await cropSvg(readFileSync(getOpenMojiPath(hexcode), "utf8"));
     writeOutputFile(getImagePath(hexcode, "catalog"), await renderPicture(svg, THUMBNAIL_SIZE_PX));
 }
 

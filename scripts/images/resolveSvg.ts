@@ -1,13 +1,10 @@
 import { readFileSync } from "node:fs";
 import path from "node:path";
 
-import { getOpenMojiPath, PICTURES_DIRECTORY } from "./paths";
+import { PICTURES_DIRECTORY } from "./paths";
 
 const OUTLINE_WIDTH = 2;
-const OPENMOJI_PREFIX = "openmoji:";
 const DEFAULT_STYLE = `fill="none" stroke="#000" stroke-linecap="round" stroke-linejoin="round"`;
-/** OpenMoji's files rely on SVG's initial values, which `DEFAULT_STYLE` overrides. */
-const INITIAL_STYLE = `fill="#000" stroke="none" stroke-linecap="butt" stroke-linejoin="miter"`;
 
 /** Converts a picture source, whose format is described in docs/pictures.md, into a self-contained SVG document. */
 export function resolveSvg(source: string): string {
@@ -30,15 +27,8 @@ function inlinePart(useTag: string, parentScale: number): string {
     }
     const scale = Number(useTag.match(/scale\(-?([\d.]+)/)?.[1] ?? 1);
     const groupTag = useTag.replace("<use", "<g").replace(`href="${href}"`, "").replace("/>", ">");
-    return `${groupTag}${resolveContent(readPart(href), parentScale * scale)}</g>`;
-}
-
-function readPart(href: string): string {
-    if (href.startsWith(OPENMOJI_PREFIX)) {
-        const svg = readFileSync(getOpenMojiPath(href.slice(OPENMOJI_PREFIX.length)), "utf8");
-        return `<g ${INITIAL_STYLE}>${getSvgContent(svg)}</g>`;
-    }
-    return getSvgContent(readFileSync(path.join(PICTURES_DIRECTORY, href), "utf8"));
+    const partSource = readFileSync(path.join(PICTURES_DIRECTORY, href), "utf8");
+    return `${groupTag}${resolveContent(getSvgContent(partSource), parentScale * scale)}</g>`;
 }
 
 /** A line keeps its width at any `scale`. A stroke of class "outlined" is a shape: it scales and gets an outline. */
