@@ -1,3 +1,4 @@
+import { useEffect, useState } from "react";
 import { DialogButtons } from "./DialogButtons";
 import { DialogFrame } from "./DialogFrame";
 
@@ -7,6 +8,8 @@ export interface ConfirmationOptions {
     confirmLabel: string;
     cancelLabel?: string;
     isDestructive?: boolean;
+    /** Disables the confirm button at first, so that a double tap on the previous dialog cannot pass this one. */
+    confirmDelayMs?: number;
     /** Without it, the dialog is a message with one button. */
     onConfirm?: () => void;
 }
@@ -15,11 +18,27 @@ interface ConfirmationDialogProps extends ConfirmationOptions {
     onClose: (action?: () => void) => void;
 }
 
-export function ConfirmationDialog({ title, message, onConfirm, onClose, ...buttonProps }: ConfirmationDialogProps) {
+export function ConfirmationDialog({
+    title,
+    message,
+    confirmDelayMs,
+    onConfirm,
+    onClose,
+    ...buttonProps
+}: ConfirmationDialogProps) {
+    const [isConfirmDisabled, setIsConfirmDisabled] = useState(confirmDelayMs !== undefined);
+
+    useEffect(() => {
+        if (confirmDelayMs === undefined) return;
+        const timer = setTimeout(() => setIsConfirmDisabled(false), confirmDelayMs);
+        return () => clearTimeout(timer);
+    }, [confirmDelayMs]);
+
     return (
         <DialogFrame title={title} message={message} onCancel={() => onClose()}>
             <DialogButtons
                 {...buttonProps}
+                isConfirmDisabled={isConfirmDisabled}
                 onConfirm={() => onClose(onConfirm)}
                 onCancel={onConfirm && (() => onClose())}
             />

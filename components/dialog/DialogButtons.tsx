@@ -6,13 +6,21 @@ interface DialogButtonsProps {
     confirmLabel: string;
     cancelLabel?: string;
     isDestructive?: boolean;
+    isConfirmDisabled?: boolean;
     onConfirm: () => void;
     /** Without it, there is no Cancel button. */
     onCancel?: () => void;
 }
 
 /** The buttons share a row, and stack when their labels do not fit. */
-export function DialogButtons({ confirmLabel, cancelLabel, isDestructive, onConfirm, onCancel }: DialogButtonsProps) {
+export function DialogButtons({
+    confirmLabel,
+    cancelLabel,
+    isDestructive,
+    isConfirmDisabled,
+    onConfirm,
+    onCancel,
+}: DialogButtonsProps) {
     const { t } = useTranslation();
     const buttonClass = "min-w-[45%] max-w-full grow";
 
@@ -30,6 +38,7 @@ export function DialogButtons({ confirmLabel, cancelLabel, isDestructive, onConf
                 label={confirmLabel}
                 variant={isDestructive ? "destructive" : "filled"}
                 className={buttonClass}
+                isDisabled={isConfirmDisabled}
                 onPress={onConfirm}
             />
         </View>
