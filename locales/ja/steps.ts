@@ -1,3 +1,25 @@
 import type { en } from "../en";
 
-export const steps: typeof en.steps = {};
+export const steps: typeof en.steps = {
+    edit: "てじゅんを へんしゅう",
+    savedSteps: "ほぞんした てじゅん",
+    empty: "まだ カードが ありません。えんぴつを おして ついかしてね",
+    emptyLocked: "まだ カードが ありません",
+    addCards: "カードを ついか",
+    progress: "{{stepCount}}この うち {{number}}ばんめ",
+    step: "{{number}}ばんめ：{{name}}",
+    doneStep: "{{number}}ばんめ、できた：{{name}}",
+    now: "いま",
+    nowStep: "いま：{{name}}",
+    next: "つぎ",
+    nextStep: "つぎ：{{name}}",
+    closeUp: "おおきく みる",
+    timeLeft: "のこり {{time}}",
+    timeIsUp: "じかんに なりました",
+    finished: "できた",
+    goBack: "もどる",
+    say: "はなす",
+    allDone: "ぜんぶ できた",
+    reward: "ごほうび：{{name}}",
+    restart: "もういちど",
+};

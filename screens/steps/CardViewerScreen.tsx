@@ -1,3 +1,68 @@
+import { useNavigation, useRoute, type RouteProp } from "@react-navigation/native";
+import { StatusBar } from "expo-status-bar";
+import { useTranslation } from "react-i18next";
+import { Pressable, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { Icon } from "@/components/icon/Icon";
+import { MeasuredView } from "@/components/layout/MeasuredView";
+import { AppText } from "@/components/text/AppText";
+import { useSinglePress } from "@/hooks/useSinglePress";
+import { useCard, useSetting } from "@/hooks/useStores";
+import { getCardName } from "@/models/card";
+import { CARD_FONT_FAMILY } from "@/theme/fonts";
+import { CardViewerVisual } from "./CardViewerVisual";
+import { MAX_CONTROL_FONT_SCALE } from "./stepMetrics";
+
+/** The close-up. The whole screen is its Close button. */
 export function CardViewerScreen() {
-    return null;
+    const { t } = useTranslation();
+    const navigation = useNavigation();
+    const { params } = useRoute<RouteProp<Pick<ReactNavigation.RootParamList, "CardViewer">>>();
+    const insets = useSafeAreaInsets();
+    const card = useCard(params.cardId);
+    const cardLanguage = useSetting("cardLanguage");
+    const textPosition = useSetting("textPosition");
+    const closeScreen = useSinglePress(() => navigation.goBack());
+
+    const name = card && getCardName(card, cardLanguage);
+    const caption = (
+        <AppText
+            variant="title1"
+            color="white"
+            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+            className="px-14 py-3 text-center"
+            // The font has one weight. Android would replace it with the system font for any other.
+            style={{ fontFamily: CARD_FONT_FAMILY, fontWeight: "normal" }}
+        >
+            {name}
+        </AppText>
+    );
+
+    return (
+        <Pressable
+            testID="card-viewer"
+            role="button"
+            aria-label={t("common.close")}
+            accessibilityHint={name}
+            onPress={() => closeScreen()}
+            onAccessibilityEscape={() => closeScreen()}
+            className="flex-1 bg-black"
+            style={{
+                paddingTop: insets.top,
+                paddingRight: insets.right,
+                paddingBottom: insets.bottom,
+                paddingLeft: insets.left,
+            }}
+        >
+            <StatusBar style="light" />
+            <View className="flex-1">
+                {textPosition === "top" && caption}
+                <MeasuredView>{(size) => card && <CardViewerVisual card={card} size={size} />}</MeasuredView>
+                {textPosition === "bottom" && caption}
+                <View className="absolute right-2 top-2 rounded-full bg-scrim p-2">
+                    <Icon name="close" size={28} color="white" />
+                </View>
+            </View>
+        </Pressable>
+    );
 }

@@ -1,3 +1,54 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { Button } from "@/components/button/Button";
+import { HeaderButton } from "@/components/button/HeaderButton";
+import { IconButton } from "@/components/button/IconButton";
+import { EmptyState } from "@/components/layout/EmptyState";
+import { Screen } from "@/components/layout/Screen";
+import { ScreenHeader } from "@/components/layout/ScreenHeader";
+import { useSinglePress } from "@/hooks/useSinglePress";
+import { useOpenStepSet, useSetting } from "@/hooks/useStores";
+import { NoStepSets } from "@/screens/saved-steps/NoStepSets";
+import { SavedStepsBar } from "./SavedStepsBar";
+import { StepRunView } from "./StepRunView";
+
 export function StepsScreen() {
-    return null;
+    const { t } = useTranslation();
+    const navigation = useNavigation();
+    const stepSet = useOpenStepSet();
+    const isLocked = useSetting("stepsEditLock");
+    const openTop = useSinglePress(() => navigation.goBack());
+
+    function openEditMode(): void {
+        navigation.navigate("StepsEdit");
+    }
+
+    function renderEmptyState() {
+        if (!stepSet) return <NoStepSets />;
+        return (
+            <EmptyState icon="albums-outline" title={t(isLocked ? "steps.emptyLocked" : "steps.empty")}>
+                {!isLocked && <Button label={t("steps.addCards")} icon="pencil" onPress={openEditMode} />}
+            </EmptyState>
+        );
+    }
+
+    return (
+        <Screen>
+            <ScreenHeader
+                title={stepSet?.name ?? t("top.steps")}
+                left={<HeaderButton label={t("common.tabs.top")} icon="chevron-back" onPress={openTop} />}
+                right={
+                    stepSet && !isLocked && <IconButton label={t("steps.edit")} icon="pencil" onPress={openEditMode} />
+                }
+            />
+            {stepSet && stepSet.cardIds.length > 0 ? (
+                <StepRunView stepSet={stepSet} />
+            ) : (
+                <>
+                    {renderEmptyState()}
+                    <SavedStepsBar />
+                </>
+            )}
+        </Screen>
+    );
 }

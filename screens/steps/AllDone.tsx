@@ -1,0 +1,55 @@
+import { useTranslation } from "react-i18next";
+import { ScrollView, View } from "react-native";
+import { Button } from "@/components/button/Button";
+import { AppText } from "@/components/text/AppText";
+import { useActions } from "@/hooks/useStores";
+import { DoneMark } from "./DoneMark";
+import { Rewards } from "./Rewards";
+import { useIsShortLayout } from "./useIsShortLayout";
+
+export function AllDone({ rewardCardIds }: { rewardCardIds: string[] }) {
+    const { t } = useTranslation();
+    const { resetStepRun } = useActions();
+    const isShort = useIsShortLayout();
+    const hasRewards = rewardCardIds.length > 0;
+    const isTitleCompact = hasRewards || isShort;
+
+    const title = (
+        <View className={`items-center justify-center gap-3 ${isTitleCompact ? "flex-row flex-wrap" : ""}`}>
+            <DoneMark size={isTitleCompact ? 44 : 112} />
+            <AppText role="heading" variant={isTitleCompact ? "title1" : "largeTitle"} className="text-center">
+                {t("steps.allDone")}
+            </AppText>
+        </View>
+    );
+    const restartButton = (
+        <Button
+            label={t("steps.restart")}
+            icon="refresh"
+            variant={hasRewards ? "tinted" : "filled"}
+            size="large"
+            className="min-w-44 self-center"
+            onPress={resetStepRun}
+        />
+    );
+
+    if (isShort && hasRewards) {
+        return (
+            <ScrollView contentContainerClassName="grow gap-2 px-4 pb-2">
+                <View className="flex-row flex-wrap items-center justify-between">
+                    {title}
+                    {restartButton}
+                </View>
+                <Rewards cardIds={rewardCardIds} />
+            </ScrollView>
+        );
+    }
+
+    return (
+        <ScrollView contentContainerClassName={`grow justify-center px-4 py-2 ${hasRewards ? "gap-3" : "gap-6"}`}>
+            {title}
+            {hasRewards && <Rewards cardIds={rewardCardIds} />}
+            {restartButton}
+        </ScrollView>
+    );
+}

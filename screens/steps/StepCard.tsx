@@ -1,0 +1,83 @@
+import { useTranslation } from "react-i18next";
+import { Pressable, View } from "react-native";
+import { CardTile } from "@/components/card/CardTile";
+import { getAccessibilityActionProps } from "@/components/dialog/menuItem";
+import { SwipeView } from "@/components/gesture/SwipeView";
+import { useActions, useSetting, useStepRun } from "@/hooks/useStores";
+import type { Card } from "@/models/card";
+import { getStepTileKey } from "@/stores/stepRunStore";
+import { DoneMark } from "./DoneMark";
+import { useOpenCardViewer } from "./useOpenCardViewer";
+
+const DONE_OPACITY = 0.4;
+const DONE_MARK_RATIO = 0.3;
+
+interface StepCardProps {
+    card: Card;
+    index: number;
+    label: string;
+    width: number;
+    swipeTestID: string;
+    /** False when another tile shows the same step, because only one video player may exist. */
+    showsPlayback: boolean;
+}
+
+/** A step's tile with the gestures that every layout shares: tap, long press and swipe right. */
+export function StepCard({ card, index, label, width, swipeTestID, showsPlayback }: StepCardProps) {
+    const { t } = useTranslation();
+    const { playStep, focusStep, completeStep } = useActions();
+    const openCardViewer = useOpenCardViewer();
+    const longPressDurationMs = useSetting("longPressDurationMs");
+    const isFocused = useStepRun(({ run }) => run.focusedIndex === index);
+    const isDone = useStepRun(({ run }) => run.doneIndexes.includes(index));
+
+    function handlePress(): void {
+        playStep(index, { playsMovie: true });
+        focusStep(index);
+    }
+
+    const closeUpAction = { label: t("steps.closeUp"), onPress: () => openCardViewer(card.id) };
+    const completeAction = { label: t("steps.finished"), onPress: () => completeStep(index) };
+
+    return (
+        <SwipeView
+            direction="right"
+            testID={swipeTestID}
+            // When two fingers swipe two steps, the second must not complete the step that the first has just focused.
+            recyclingKey={`${index}/${isFocused}`}
+            background={
+                isFocused && (
+                    <View className="flex-1 justify-center pl-1">
+                        <DoneMark size={48} />
+                    </View>
+                )
+            }
+            onSwipe={() => (isFocused ? completeStep(index) : focusStep(index))}
+        >
+            <Pressable
+                role="button"
+                aria-label={label}
+                accessibilityState={{ selected: isFocused }}
+                {...getAccessibilityActionProps(isFocused ? [completeAction, closeUpAction] : [closeUpAction])}
+                delayLongPress={longPressDurationMs}
+                onPress={handlePress}
+                onLongPress={closeUpAction.onPress}
+                className="active:opacity-80"
+            >
+                <View testID="step-tile" aria-hidden={isDone} style={{ opacity: isDone ? DONE_OPACITY : 1 }}>
+                    <CardTile
+                        card={card}
+                        width={width}
+                        tileKey={showsPlayback ? getStepTileKey(index) : undefined}
+                        isFocused={isFocused}
+                    />
+                </View>
+                {isDone && (
+                    <View testID="done-mark" className="absolute inset-0 items-center justify-center">
+                        <DoneMark size={width * DONE_MARK_RATIO} />
+                    </View>
+                )}
+            </Pressable>
+        </SwipeView>
+    );
+}
