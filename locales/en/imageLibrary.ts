@@ -1,1 +1,21 @@
-export const imageLibrary = {};
+export const imageLibrary = {
+    title: "Pictures",
+    search: "Search pictures",
+    noResultsTitle: "No pictures found",
+    noResultsMessage: "Try another word, or use a photo of your own.",
+    categories: {
+        food: "Food",
+        clothes: "Clothes",
+        home: "Home",
+        places: "Places",
+        transport: "Transport",
+        play: "Play",
+        school: "School",
+        feelings: "Feelings",
+        body: "Body",
+        people: "People",
+        animals: "Animals",
+        nature: "Nature",
+        symbols: "Symbols",
+    },
+};

@@ -1,1 +1,19 @@
-export const stepsFromPhotos = {};
+export const stepsFromPhotos = {
+    title: "Steps from photos",
+    emptyTitle: "One photo for each step",
+    emptyMessage: "Pick up to {{maxStepCount}} photos or videos in order, or take them one after another.",
+    takePhotos: "Take photos",
+    cameraMessage: "The camera opens again after each photo. Close it when you have them all.",
+    stepSetName: "Name of these steps",
+    defaultStepSetName: "Untitled steps",
+    stepName: "Name of step {{stepNumber}}",
+    defaultStepName: "Step {{stepNumber}}",
+    moveUp: "Move step {{stepNumber}} up",
+    moveDown: "Move step {{stepNumber}} down",
+    remove: "Remove step {{stepNumber}}",
+    removeTitle: "Remove step {{stepNumber}}?",
+    progress: "Adding {{fileNumber}} of {{fileCount}}…",
+    cancelImport: "Stop adding",
+    refusedTitle: "Not added",
+    unnamedFile: "File {{fileNumber}}",
+};
