@@ -15,9 +15,12 @@ const ENVELOPE_BYTE_COUNT = 256;
 
 const textEncoder = new TextEncoder();
 
-const getRecordByteCount = memoizeByReference(
-    (record: object) => textEncoder.encode(`${JSON.stringify(record)},`).length,
-);
+/** The length of `text` in UTF-8. */
+export function getByteCount(text: string): number {
+    return textEncoder.encode(text).length;
+}
+
+const getRecordByteCount = memoizeByReference((record: object) => getByteCount(`${JSON.stringify(record)},`));
 
 function getDatabaseByteCount({ cards, pages, stepSets }: Database): number {
     return [...cards, ...pages, ...stepSets].reduce(

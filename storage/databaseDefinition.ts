@@ -12,7 +12,7 @@ import type { DocumentDefinition } from "./types";
 const recordsSchema = z.array(z.unknown());
 const collectionsSchema = z.object({ cards: recordsSchema, pages: recordsSchema, stepSets: recordsSchema });
 
-/** The id of an invalid record may be unreadable, so every older record that is absent takes its place. */
+/** The id of an invalid record may be unreadable, so every older record that is absent is added. */
 function validateRecords<Item extends { id: string }>(
     schema: z.ZodMiniType<Item>,
     rawRecords: unknown[],

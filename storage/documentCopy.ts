@@ -1,4 +1,7 @@
 import * as z from "zod/mini";
+import { MAX_DATABASE_BYTES } from "@/constants/limits";
+import { getByteCount } from "@/models/databaseLimits";
+import { UserError } from "@/models/userError";
 import { logFailure } from "@/services/logger";
 import { migrateData, SCHEMA_VERSION } from "./migrations";
 import type { DocumentDefinition } from "./types";
@@ -36,8 +39,12 @@ export function isUsableCopy<Data>(copy: DocumentCopy<Data>): copy is UsableCopy
     return copy.status === "valid" || copy.status === "partial";
 }
 
+/** Throws for a text that Android could not read back. Only a merge can produce one, since edits check the limit. */
 export function serializeDocument({ revision, isResetPending, data }: Envelope<unknown>): string {
-    return JSON.stringify({ schemaVersion: SCHEMA_VERSION, revision, ...(isResetPending && { isResetPending }), data });
+    const resetField = isResetPending ? { isResetPending } : {};
+    const text = JSON.stringify({ schemaVersion: SCHEMA_VERSION, revision, ...resetField, data });
+    if (getByteCount(text) > MAX_DATABASE_BYTES) throw new UserError("databaseSizeLimit");
+    return text;
 }
 
 function parseCopy<Data>(definition: DocumentDefinition<Data>, text: string): DocumentCopy<Data> {

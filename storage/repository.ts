@@ -111,7 +111,7 @@ export function createRepository(
             await logRejection("updateSnapshot(database)", database.updateSnapshot());
         }),
 
-        /** Lists `media/` once per launch. With thousands of files that is slow, so call it in the background. */
+        /** Lists `media/` once per launch. With thousands of files that is slow, so call it when the app is hidden. */
         deleteAllOrphanedMedia: withMutex(async () => {
             await (needsMediaScan ? mediaFiles.scanForOrphanedMedia() : mediaFiles.deleteOrphanedMedia());
             needsMediaScan = false;

@@ -20,8 +20,10 @@ export function createAutosave(repository: Repository, reportError: (error: unkn
         onSaved();
         const failure = results.find((result) => result.status === "rejected");
         if (!failure) return;
-        logFailure("saveDocuments", failure.reason);
-        reportError(new UserError("saveFailed", { cause: failure.reason }));
+
+        const cause: unknown = failure.reason;
+        logFailure("saveDocuments", cause);
+        reportError(cause instanceof UserError ? cause : new UserError("saveFailed", { cause }));
     }
 
     async function updateFiles(): Promise<void> {

@@ -16,7 +16,7 @@ export type LoadIssue = "databaseUnreadable" | "recordsUnreadable" | "newerVersi
 
 export interface LoadState {
     isLoaded: boolean;
-    /** What the supporter must be told about the latest load. */
+    /** What the supporter must be told. The first save reads unusable copies again, so it can change this list. */
     issues: LoadIssue[];
 }
 

@@ -195,3 +195,15 @@ it("logs no card name when a copy cannot be parsed", async () => {
 
     expect(console.log.mock.calls).toEqual([[expect.stringMatching(/parseCopy\(database\) failed: SyntaxError\s*$/)]]);
 });
+
+describe.each(["database", "settings"])("the %s document", (name) => {
+    it.each(["", "null", "[]", '{"revision":1}', serializeCopy(null), serializeCopy({ cards: 7 })])(
+        "is unreadable when every copy is %j",
+        async (text) => {
+            const device = createDevice();
+            damageEveryCopy(device, name, () => text);
+
+            expect((await launchApp(device)).getIssues()).toEqual([`${name}Unreadable`]);
+        },
+    );
+});

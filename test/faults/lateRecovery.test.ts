@@ -165,3 +165,16 @@ it("does not merge the older snapshot when the newer one is recovered", async ()
 
     expect(getCardNames(await recoverData(app))).not.toContain("Deleted");
 });
+
+it("refuses to store a merged database that Android could not read back", async () => {
+    const buildLargeDatabase = (name) =>
+        buildDatabase({ cards: [buildVoicedCard(name, { text: "a".repeat(1_000_000) })] });
+    const device = createDevice({ database: buildLargeDatabase("Soap") });
+    device.fileStore.files.set("recovery/pending-database-group-0.json", serializeCopy(buildLargeDatabase("Towel")));
+    const app = await launchApp(device);
+
+    await app.actions.flushWrites();
+
+    expect(app.errors).toEqual(["databaseSizeLimit"]);
+    expect(app.takeOperations()).not.toContain("setItem database");
+});
