@@ -1,11 +1,12 @@
 import { memo } from "react";
 import { View } from "react-native";
+import { clampNumber } from "@/components/drag/geometry";
 import { Icon } from "@/components/icon/Icon";
 import { usePlayback, useSetting, useStores } from "@/hooks/useStores";
 import { getCardName, type CardContent } from "@/models/card";
 import { CardName } from "./CardName";
 import { CardVisual } from "./CardVisual";
-import { clampNumber, getTileMetrics } from "./tileMetrics";
+import { getTileMetrics } from "./tileMetrics";
 import { useTileStyle } from "./useTileStyle";
 
 interface CardTileProps {

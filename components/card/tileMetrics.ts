@@ -1,3 +1,4 @@
+import { clampNumber } from "@/components/drag/geometry";
 import { LINE_HEIGHT_EM } from "@/models/textLayout";
 import type { Settings } from "@/models/settings";
 
@@ -7,10 +8,6 @@ const NAME_LINE_COUNT = 2;
 export interface TileStyle {
     textPosition: Settings["textPosition"];
     fontScale: number;
-}
-
-export function clampNumber(value: number, minimum: number, maximum: number): number {
-    return Math.min(maximum, Math.max(minimum, value));
 }
 
 /** The height does not depend on the card, so tiles in a grid are equally high and their positions are computable. */
