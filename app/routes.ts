@@ -8,12 +8,17 @@ export type TopStackParamList = {
     Templates: undefined;
     /** Chooses the cover and the rewards. */
     StepSetOptions: { stepSetId: string };
+    StepSetCardPicker: { stepSetId: string; purpose: "cover" | "reward" };
+    HelpPasscode: undefined;
 };
 
 export type SettingsStackParamList = {
     Settings: undefined;
     PageManager: undefined;
     StepSetManager: undefined;
+    LockEverything: undefined;
+    /** With `locksEverything`, setting the passcode also turns on both edit locks. */
+    SetPasscode: { locksEverything: boolean };
     About: undefined;
 };
 

@@ -1,1 +1,16 @@
-export const passcode = {};
+export const passcode = {
+    title: "Passcode",
+    enterTitle: "Enter the passcode",
+    settingsMessage: "Settings are locked.",
+    helpMessage: "Help opens outside Ippo, in the browser.",
+    wrong: "Wrong passcode",
+    lockoutTitle: "Too many wrong entries",
+    lockoutCountdown: "Try again in {{duration}}",
+    chooseTitle: "Choose a passcode",
+    repeatTitle: "Enter it again",
+    reinstallWarning: "A forgotten passcode can only be cleared by reinstalling Ippo, which also erases every card.",
+    mismatch: "They did not match. Start again",
+    saved: "Passcode set. Settings lock when you leave",
+    progress: "{{digitCount}} of {{maxLength}} digits entered",
+    deleteDigit: "Delete the last digit",
+};

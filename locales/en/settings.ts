@@ -1,1 +1,51 @@
-export const settings = {};
+export const settings = {
+    sections: { cards: "Cards", steps: "Steps", organise: "Organise", locks: "Locks", app: "App" },
+    soundOn: "Sound",
+    textPosition: "Card name",
+    textPositionHint: "Where a card shows its name.",
+    textPositions: { top: "Top", bottom: "Bottom", hidden: "Hidden" },
+    cardLanguage: "Card language",
+    cardLanguageHint: "The language of card names. Menus follow the language of this device.",
+    languages: { en: "English", ja: "日本語" },
+    cardsPerRow: "Cards per row",
+    cardsPerRowHint: "For Gallery and Talk. Fewer cards are larger and easier to tap.",
+    stepsLayout: "Steps layout",
+    stepsLayoutHint: "Showing fewer steps at once can make them easier to follow.",
+    stepsLayouts: { list: "List", nowAndNext: "Now and next", oneStep: "One step" },
+    longPressDurationMs: "Long press",
+    longPressDurationMsHint: "How long to hold a card. Choose Long if close-ups open by accident.",
+    longPressDurations: { "300ms": "Short (0.3 s)", "500ms": "Medium (0.5 s)", "1000ms": "Long (1 s)" },
+    stepNames: "Step names",
+    noStepNamesMessage: "Add a name here, then put cards in it from Steps.",
+    managerHint: "Tap a name to rename, move or delete it. Hold and drag to reorder.",
+    cardEditLock: "Lock card editing",
+    stepsEditLock: "Lock steps editing",
+    settingsLock: "Lock Settings",
+    changePasscode: "Change passcode",
+    lockEverything: {
+        title: "Lock everything",
+        message:
+            "Before you hand this device over, lock card editing, steps editing and Settings in one go. Following steps and Talk keep working.",
+        confirm: "Turn on all three locks",
+        done: "Everything is locked",
+        systemLockTitle: "Keep the learner in Ippo",
+        guidedAccessTitle: "iPhone and iPad: Guided Access",
+        guidedAccessMessage:
+            "In the device’s Settings, open Accessibility and turn on Guided Access. Then open Ippo and triple-click the side, top or Home button.",
+        appPinningTitle: "Android: app pinning",
+        appPinningMessage:
+            "In the device’s Settings, search for “pin” and turn on App pinning. Then open the recent apps, tap Ippo’s icon and choose Pin.",
+    },
+    reset: {
+        label: "Reset database",
+        firstTitle: "Reset the database?",
+        firstMessage:
+            "Your cards, photos, videos, voices, pages and saved steps are deleted, and the starter cards come back. Settings and locks are kept.",
+        firstConfirm: "Continue",
+        finalTitle: "Delete everything you made?",
+        finalMessage: "There is no backup. This cannot be undone.",
+        finalConfirm: "Reset",
+        inProgress: "Resetting…",
+        done: "The database was reset",
+    },
+};

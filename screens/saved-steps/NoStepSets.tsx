@@ -21,7 +21,7 @@ export function NoStepSets() {
                 <>
                     <Button
                         label={t("savedSteps.readyMade")}
-                        icon="albums-outline"
+                        icon="sparkles-outline"
                         onPress={() => navigation.navigate("Templates")}
                     />
                     <Button label={t("savedSteps.new")} icon="add" variant="tinted" onPress={showNewStepSet} />

@@ -1,3 +1,66 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Button } from "@/components/button/Button";
+import { HeaderButton } from "@/components/button/HeaderButton";
+import { Screen } from "@/components/layout/Screen";
+import { ScreenHeader } from "@/components/layout/ScreenHeader";
+import { useGoBack } from "@/hooks/useGoBack";
+import { useIsWideLayout } from "@/hooks/useIsWideLayout";
+import { useDatabase, useSetting } from "@/hooks/useStores";
+import { NoStepSets } from "./NoStepSets";
+import { StepSetList } from "./StepSetList";
+import { useStepSetNavigation } from "./useStepSetNavigation";
+
 export function SavedStepsScreen() {
-    return null;
+    const { t } = useTranslation();
+    const navigation = useNavigation();
+    const goBack = useGoBack();
+    const { showNewStepSet } = useStepSetNavigation();
+    const hasStepSets = useDatabase((database) => database.stepSets.length > 0);
+    const stepsEditLock = useSetting("stepsEditLock");
+    const cardEditLock = useSetting("cardEditLock");
+    const isWideLayout = useIsWideLayout();
+
+    // The empty state has its own New and Ready-made steps buttons.
+    const showsAddButtons = hasStepSets && !stepsEditLock;
+    const showsPhotosButton = !stepsEditLock && !cardEditLock;
+    const buttonClass = isWideLayout ? "flex-1" : "";
+
+    return (
+        <Screen background="surface">
+            <ScreenHeader
+                title={t("savedSteps.title")}
+                left={<HeaderButton label={t("common.close")} onPress={goBack} />}
+                right={
+                    showsAddButtons && <HeaderButton label={t("savedSteps.new")} isPrimary onPress={showNewStepSet} />
+                }
+            />
+            <View className="w-full max-w-form flex-1 self-center">
+                {hasStepSets ? <StepSetList /> : <NoStepSets />}
+                {(showsAddButtons || showsPhotosButton) && (
+                    <View className={`gap-3 px-4 py-3 ${isWideLayout ? "flex-row" : ""}`}>
+                        {showsAddButtons && (
+                            <Button
+                                label={t("savedSteps.readyMade")}
+                                icon="sparkles-outline"
+                                variant="tinted"
+                                className={buttonClass}
+                                onPress={() => navigation.navigate("Templates")}
+                            />
+                        )}
+                        {showsPhotosButton && (
+                            <Button
+                                label={t("savedSteps.fromPhotos")}
+                                icon="camera-outline"
+                                variant="tinted"
+                                className={buttonClass}
+                                onPress={() => navigation.navigate("StepsFromPhotos")}
+                            />
+                        )}
+                    </View>
+                )}
+            </View>
+        </Screen>
+    );
 }

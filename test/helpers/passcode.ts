@@ -1,0 +1,13 @@
+import { createHash } from "node:crypto";
+
+export const PASSCODE = "1234";
+
+const SALT = "0a1b2c3d";
+
+export const LOCKED_SETTINGS = {
+    settingsLock: true,
+    passcodeSalt: SALT,
+    passcodeHash: createHash("sha256")
+        .update(SALT + PASSCODE)
+        .digest("hex"),
+};
