@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { useActions } from "@/hooks/useStores";
 import { NAVIGATION_THEME } from "./navigationOptions";
 import { RootNavigator } from "./RootNavigator";
+import { usePendingDraftRecovery } from "./usePendingDraftRecovery";
 
 /** Top and the first screen of each other tab. Arriving at one of them is leaving Steps. */
 const RUN_ENDING_ROUTE_NAMES = ["Top", "Talk", "Gallery", "SettingsTab", "Settings"];
@@ -11,6 +12,7 @@ export function AppNavigation() {
     const { t } = useTranslation();
     const navigationRef = useNavigationContainerRef();
     const { stopPlayback, resetStepRun } = useActions();
+    const recoverPendingDraft = usePendingDraftRecovery(navigationRef);
 
     function handleRouteChange(): void {
         stopPlayback();
@@ -23,6 +25,7 @@ export function AppNavigation() {
             ref={navigationRef}
             theme={NAVIGATION_THEME}
             documentTitle={{ formatter: () => t("common.appName") }}
+            onReady={recoverPendingDraft}
             onStateChange={handleRouteChange}
         >
             <RootNavigator />

@@ -1,4 +1,6 @@
 import type { NavigatorScreenParams } from "@react-navigation/native";
+import type { CardEditorParams } from "@/screens/card-editor/useCardForm";
+import type { StepsFromPhotosParams } from "@/screens/steps-from-photos/StepsFromPhotosScreen";
 
 export type TopStackParamList = {
     Top: undefined;
@@ -35,9 +37,8 @@ export type RootStackParamList = {
     Tabs: NavigatorScreenParams<TabParamList> | undefined;
     Say: undefined;
     CardViewer: { cardId: string };
-    /** Without `cardId` it creates a card. `pendingDraft` is an unvalidated draft from the previous launch. */
-    CardEditor: { cardId?: string; appendToStepSetId?: string; pendingDraft?: unknown } | undefined;
-    StepsFromPhotos: { pendingDraft?: unknown } | undefined;
+    CardEditor: CardEditorParams | undefined;
+    StepsFromPhotos: StepsFromPhotosParams | undefined;
     /** Records the silent cards among `cardIds`. */
     RecordVoices: { cardIds: string[] };
 };

@@ -1,4 +1,4 @@
-const SECONDS_PER_MINUTE = 60;
+export const SECONDS_PER_MINUTE = 60;
 
 /** Formats `seconds` as minutes and seconds, such as "0:39". A fraction is truncated. */
 export function formatDuration(seconds: number): string {

@@ -1,3 +1,87 @@
-export function CardEditorScreen() {
-    return null;
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { DraftHeader } from "@/components/draft/DraftHeader";
+import { DraftScrollView } from "@/components/draft/DraftScrollView";
+import { useCloseWhenLocked } from "@/components/draft/useCloseWhenLocked";
+import { Screen } from "@/components/layout/Screen";
+import { useDraftFiles } from "@/hooks/useDraftFiles";
+import { useIsWideLayout } from "@/hooks/useIsWideLayout";
+import { getMediaPaths } from "@/models/card";
+import type { CatalogImage } from "@/models/imageCatalog";
+import { CardPreview } from "./CardPreview";
+import { DeleteCardButton } from "./DeleteCardButton";
+import { ImageLibrary } from "./ImageLibrary";
+import { NameFields } from "./NameFields";
+import { PagesField } from "./PagesField";
+import { TimerField } from "./TimerField";
+import { useCardForm, type CardEditorParams } from "./useCardForm";
+import { useSaveCard } from "./useSaveCard";
+import { useVisualField } from "./useVisualField";
+import { useVoiceField } from "./useVoiceField";
+import { VisualField } from "./VisualField";
+import { VoiceField } from "./VoiceField";
+
+export function CardEditorScreen({ route }: { route: { params?: CardEditorParams } }) {
+    const params = route.params ?? {};
+    const { t } = useTranslation();
+    const isWideLayout = useIsWideLayout();
+    const [isImageLibraryOpen, setIsImageLibraryOpen] = useState(false);
+
+    const form = useCardForm(params);
+    const { isDirty, isSubmitting } = form.formState;
+    const { visual, voicePath } = form.getValues();
+    const registerDraftFiles = useDraftFiles(getMediaPaths({ ...visual, voicePath }));
+    const voiceField = useVoiceField(form, registerDraftFiles);
+    const { recorder } = voiceField;
+    const visualField = useVisualField({ form, params, recorder, registerDraftFiles });
+    const saveCard = useSaveCard(form, params, recorder);
+    useCloseWhenLocked("cardEditLock");
+
+    const { isImporting } = visualField;
+    const hasChanges = isDirty || isImporting || recorder.status !== "idle" || params.recoveredValues !== undefined;
+
+    function openImageLibrary(): void {
+        void recorder.stopRecording();
+        setIsImageLibraryOpen(true);
+    }
+
+    function selectImage(image: CatalogImage): void {
+        visualField.selectImage(image);
+        setIsImageLibraryOpen(false);
+    }
+
+    // The library replaces the fields, so the uncontrolled name inputs mount again with the names that it filled in.
+    if (isImageLibraryOpen) return <ImageLibrary onSelect={selectImage} onClose={() => setIsImageLibraryOpen(false)} />;
+
+    return (
+        <Screen insetEdges={["bottom"]}>
+            <DraftHeader
+                title={t(params.cardId ? "cardEditor.editTitle" : "cardEditor.createTitle")}
+                hasChanges={hasChanges}
+                canSave={!isImporting}
+                isSaving={isSubmitting}
+                onSave={saveCard}
+            />
+            <DraftScrollView isSaving={isSubmitting}>
+                <View className={`gap-3 ${isWideLayout ? "flex-row" : ""}`}>
+                    <CardPreview control={form.control} isImporting={isImporting} />
+                    <View className={`gap-4 ${isWideLayout ? "flex-1" : ""}`}>
+                        <VisualField
+                            control={form.control}
+                            isDisabled={isImporting}
+                            onPickerRequest={visualField.importMedia}
+                            onTextSelect={visualField.selectText}
+                            onImageLibraryOpen={openImageLibrary}
+                        />
+                        <NameFields control={form.control} onFocusRequest={form.setFocus} />
+                        <VoiceField control={form.control} isDisabled={isImporting} {...voiceField} />
+                        <PagesField control={form.control} />
+                        <TimerField control={form.control} />
+                        {params.cardId !== undefined && <DeleteCardButton cardId={params.cardId} />}
+                    </View>
+                </View>
+            </DraftScrollView>
+        </Screen>
+    );
 }

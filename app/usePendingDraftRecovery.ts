@@ -1,0 +1,36 @@
+import type { NavigationContainerRef } from "@react-navigation/native";
+import { useActions } from "@/hooks/useStores";
+import { pendingDraftSchema, type PendingDraft } from "@/models/pendingDraft";
+
+type Navigation = NavigationContainerRef<ReactNavigation.RootParamList>;
+
+/** Opens the draft's screen above the screens that it returns to. That screen imports the pending picture. */
+function openDraft(navigation: Navigation, draft: PendingDraft): void {
+    if (draft.type === "manual") {
+        navigation.navigate("StepsFromPhotos", { recoveredValues: draft.values });
+        return;
+    }
+
+    const { cardId, appendToStepSetId, values } = draft;
+    if (cardId !== undefined) navigation.navigate("Gallery");
+    if (appendToStepSetId !== undefined) {
+        navigation.navigate("Steps");
+        navigation.navigate("StepsEdit");
+    }
+    navigation.navigate("CardEditor", { cardId, appendToStepSetId, recoveredValues: values });
+}
+
+/**
+ * Android can end the app while the camera or the album is open. Returns a function, to call once navigation is ready,
+ * that reopens the form which was stored before the picker opened.
+ */
+export function usePendingDraftRecovery(navigation: Navigation): () => Promise<void> {
+    const { loadPendingDraft, clearPendingDraft } = useActions();
+
+    return async function recoverPendingDraft() {
+        const result = pendingDraftSchema.safeParse(await loadPendingDraft());
+        // An invalid draft is cleared too, because it would keep stale draft files from being deleted.
+        await clearPendingDraft();
+        if (result.success) openDraft(navigation, result.data);
+    };
+}
