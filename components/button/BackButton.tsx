@@ -1,10 +1,10 @@
 import { useTranslation } from "react-i18next";
-import { useGoBack } from "@/hooks/useGoBack";
+import { useCloseScreen } from "@/hooks/useCloseScreen";
 import { HeaderButton } from "./HeaderButton";
 
 export function BackButton() {
     const { t } = useTranslation();
-    const goBack = useGoBack();
+    const closeScreen = useCloseScreen();
 
-    return <HeaderButton label={t("common.back")} icon="chevron-back" onPress={goBack} />;
+    return <HeaderButton label={t("common.back")} icon="chevron-back" onPress={closeScreen} />;
 }

@@ -5,7 +5,7 @@ import { Button } from "@/components/button/Button";
 import { HeaderButton } from "@/components/button/HeaderButton";
 import { Screen } from "@/components/layout/Screen";
 import { ScreenHeader } from "@/components/layout/ScreenHeader";
-import { useGoBack } from "@/hooks/useGoBack";
+import { useCloseScreen } from "@/hooks/useCloseScreen";
 import { useIsWideLayout } from "@/hooks/useIsWideLayout";
 import { useDatabase, useSetting } from "@/hooks/useStores";
 import { NoStepSets } from "./NoStepSets";
@@ -15,7 +15,7 @@ import { useStepSetNavigation } from "./useStepSetNavigation";
 export function SavedStepsScreen() {
     const { t } = useTranslation();
     const navigation = useNavigation();
-    const goBack = useGoBack();
+    const closeScreen = useCloseScreen();
     const { showNewStepSet } = useStepSetNavigation();
     const hasStepSets = useDatabase((database) => database.stepSets.length > 0);
     const stepsEditLock = useSetting("stepsEditLock");
@@ -31,7 +31,7 @@ export function SavedStepsScreen() {
         <Screen background="surface">
             <ScreenHeader
                 title={t("savedSteps.title")}
-                left={<HeaderButton label={t("common.close")} onPress={goBack} />}
+                left={<HeaderButton label={t("common.close")} onPress={closeScreen} />}
                 right={
                     showsAddButtons && <HeaderButton label={t("savedSteps.new")} isPrimary onPress={showNewStepSet} />
                 }

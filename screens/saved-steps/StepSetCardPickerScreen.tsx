@@ -9,7 +9,7 @@ import { EmptyState } from "@/components/layout/EmptyState";
 import { MeasuredView } from "@/components/layout/MeasuredView";
 import { Screen } from "@/components/layout/Screen";
 import { ScreenHeader } from "@/components/layout/ScreenHeader";
-import { useGoBack } from "@/hooks/useGoBack";
+import { useCloseScreen } from "@/hooks/useCloseScreen";
 import { useActions, useDatabase } from "@/hooks/useStores";
 import { searchCards, type Card } from "@/models/card";
 import { useStepSet } from "./useStepSet";
@@ -23,7 +23,7 @@ export function StepSetCardPickerScreen({ route }: StepSetCardPickerProps) {
     const { stepSetId, purpose } = route.params;
     const { t } = useTranslation();
     const navigation = useNavigation();
-    const goBack = useGoBack();
+    const closeScreen = useCloseScreen();
     const { setStepSetContent } = useActions();
     const rewardCardIds = useStepSet(stepSetId)?.rewardCardIds;
     const cards = useDatabase((database) => database.cards);
@@ -36,16 +36,16 @@ export function StepSetCardPickerScreen({ route }: StepSetCardPickerProps) {
             if (!navigation.isFocused()) return;
             if (purpose === "cover") setStepSetContent(stepSetId, { coverCardId: card.id });
             else setStepSetContent(stepSetId, { rewardCardIds: [...new Set(rewardCardIds).add(card.id)] });
-            navigation.goBack();
+            closeScreen();
         },
-        [navigation, purpose, rewardCardIds, setStepSetContent, stepSetId],
+        [closeScreen, navigation, purpose, rewardCardIds, setStepSetContent, stepSetId],
     );
 
     return (
         <Screen>
             <ScreenHeader
                 title={t(purpose === "cover" ? "savedSteps.options.chooseCover" : "savedSteps.options.addReward")}
-                left={<HeaderButton label={t("common.cancel")} onPress={goBack} />}
+                left={<HeaderButton label={t("common.cancel")} onPress={closeScreen} />}
             />
             <View className="bg-surface px-4 py-2">
                 <SearchField label={t("savedSteps.options.searchCards")} query={query} onQueryChange={setQuery} />

@@ -1,5 +1,6 @@
 import { screen } from "@testing-library/react-native";
 import { buildCard, buildDatabase, buildPage, buildStepSet, getIds } from "@/test/helpers/builders";
+import { dragRow } from "@/test/helpers/drag";
 import { performAccessibilityAction, pressButton, typeText } from "@/test/helpers/interactions";
 import { readStoredData } from "@/test/helpers/renderApp";
 import { openSettings } from "@/test/helpers/settings";
@@ -88,6 +89,11 @@ describe.each([
     ])("does not offer %s for %s", async (actionLabel, rowLabel) => {
         await pressButton(rowLabel);
         expect(screen.queryByRole("button", { name: actionLabel })).toBeNull();
+    });
+
+    it("reorders with a drag", async () => {
+        await dragRow(0, 2);
+        expect(await readStoredNames()).toEqual(["School", "Park", "Home"]);
     });
 
     it("exposes the menu as accessibility actions", async () => {

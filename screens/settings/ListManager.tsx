@@ -1,14 +1,15 @@
-import { FlashList } from "@shopify/flash-list";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { Pressable, View } from "react-native";
 import { BackButton } from "@/components/button/BackButton";
 import { HeaderButton } from "@/components/button/HeaderButton";
 import { useDialogs } from "@/components/dialog/DialogProvider";
 import { getAccessibilityActionProps, type MenuItem } from "@/components/dialog/menuItem";
+import { SortableList } from "@/components/drag/SortableList";
 import { Screen } from "@/components/layout/Screen";
 import { ScreenHeader } from "@/components/layout/ScreenHeader";
-import { ListRow } from "@/components/list/ListRow";
+import { ListHint } from "@/components/list/ListHint";
+import { AppText } from "@/components/text/AppText";
 import type { Page } from "@/models/page";
 import type { StepSet } from "@/models/stepSet";
 
@@ -22,13 +23,13 @@ interface ListManagerProps<Item> {
     onDelete: (item: Item) => void;
 }
 
+/** Adds, renames, reorders and deletes pages or step sets. */
 export function ListManager<Item extends Page | StepSet>(props: ListManagerProps<Item>) {
     const { title, items, emptyState, onAdd, onRename, onMove, onDelete } = props;
     const { t } = useTranslation();
     const { showMenu } = useDialogs();
 
-    function getMenuItems(item: Item): MenuItem[] {
-        const index = item.order;
+    function getMenuItems(item: Item, index: number): MenuItem[] {
         const menuItems: MenuItem[] = [
             { label: t("common.rename"), icon: "pencil-outline", onPress: () => onRename(item) },
         ];
@@ -51,20 +52,30 @@ export function ListManager<Item extends Page | StepSet>(props: ListManagerProps
         return menuItems;
     }
 
-    function renderRow({ item }: { item: Item }) {
-        const menuItems = getMenuItems(item);
+    function renderRow(item: Item, index: number) {
+        const menuItems = getMenuItems(item, index);
+        const cardCountText = t("common.cardCount", { count: item.cardIds.length });
+
         return (
-            <ListRow
-                label={item.name}
-                value={t("common.cardCount", { count: item.cardIds.length })}
+            <Pressable
+                role="button"
+                aria-label={`${item.name}, ${cardCountText}`}
                 {...getAccessibilityActionProps(menuItems)}
                 onPress={() => showMenu({ title: item.name, items: menuItems })}
-            />
+                className="flex-1 flex-row items-center gap-3 pl-4 active:opacity-60"
+            >
+                <AppText numberOfLines={2} className="flex-1">
+                    {item.name}
+                </AppText>
+                <AppText variant="subhead" color="secondaryText" numberOfLines={2} className="max-w-[40%]">
+                    {cardCountText}
+                </AppText>
+            </Pressable>
         );
     }
 
     return (
-        <Screen>
+        <Screen background="surface">
             <ScreenHeader
                 title={title}
                 left={<BackButton />}
@@ -74,7 +85,8 @@ export function ListManager<Item extends Page | StepSet>(props: ListManagerProps
                 emptyState
             ) : (
                 <View className="w-full max-w-form flex-1 self-center">
-                    <FlashList data={items} keyExtractor={(item) => item.id} renderItem={renderRow} />
+                    <ListHint text={t("settings.managerHint")} />
+                    <SortableList items={items} getKey={(item) => item.id} renderRow={renderRow} onMove={onMove} />
                 </View>
             )}
         </Screen>

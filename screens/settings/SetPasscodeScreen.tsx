@@ -7,14 +7,14 @@ import { Screen } from "@/components/layout/Screen";
 import { ScreenHeader } from "@/components/layout/ScreenHeader";
 import { PasscodeForm } from "@/components/passcode/PasscodeForm";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
-import { useGoBack } from "@/hooks/useGoBack";
+import { useCloseScreen } from "@/hooks/useCloseScreen";
 import { useActions } from "@/hooks/useStores";
 import { useLockEverything } from "./useLockEverything";
 
 export function SetPasscodeScreen({ route }: StaticScreenProps<ReactNavigation.RootParamList["SetPasscode"]>) {
     const { t } = useTranslation();
     const { enableSettingsLock } = useActions();
-    const goBack = useGoBack();
+    const closeScreen = useCloseScreen();
     const lockEverything = useLockEverything();
     const [firstEntry, setFirstEntry] = useState<string | null>(null);
     useAnnouncement(firstEntry === null ? undefined : t("passcode.repeatTitle"));
@@ -23,7 +23,7 @@ export function SetPasscodeScreen({ route }: StaticScreenProps<ReactNavigation.R
         if (!(await enableSettingsLock(passcode))) return;
         if (route.params.locksEverything) return lockEverything();
         showToast(t("passcode.saved"));
-        goBack();
+        closeScreen();
     }
 
     async function submitEntry(entry: string): Promise<string | null> {
@@ -43,7 +43,7 @@ export function SetPasscodeScreen({ route }: StaticScreenProps<ReactNavigation.R
         <Screen background="surface">
             <ScreenHeader
                 title={t("passcode.title")}
-                left={<HeaderButton label={t("common.cancel")} onPress={goBack} />}
+                left={<HeaderButton label={t("common.cancel")} onPress={closeScreen} />}
             />
             <PasscodeForm
                 title={t(firstEntry === null ? "passcode.chooseTitle" : "passcode.repeatTitle")}

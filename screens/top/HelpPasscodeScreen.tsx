@@ -3,7 +3,7 @@ import { BackButton } from "@/components/button/BackButton";
 import { Screen } from "@/components/layout/Screen";
 import { ScreenHeader } from "@/components/layout/ScreenHeader";
 import { PasscodePrompt } from "@/components/passcode/PasscodePrompt";
-import { useGoBack } from "@/hooks/useGoBack";
+import { useCloseScreen } from "@/hooks/useCloseScreen";
 import { useStores } from "@/hooks/useStores";
 import { openHelpPage } from "./useOpenHelp";
 
@@ -11,11 +11,11 @@ import { openHelpPage } from "./useOpenHelp";
 export function HelpPasscodeScreen() {
     const { t } = useTranslation();
     const stores = useStores();
-    const goBack = useGoBack();
+    const closeScreen = useCloseScreen();
 
     async function submitPasscode(passcode: string): Promise<boolean> {
         if (!(await stores.actions.verifyPasscode(passcode))) return false;
-        goBack();
+        closeScreen();
         await openHelpPage(stores);
         return true;
     }
