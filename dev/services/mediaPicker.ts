@@ -10,7 +10,11 @@ export function createMediaPicker(): MediaPicker {
     const picker = createDeviceMediaPicker();
     return {
         ...picker,
-        pickFromAlbum: async (selectionLimit) => (await picker.pickFromAlbum(selectionLimit)).map(convertDuration),
+        async pickFromAlbum(selectionLimit) {
+            // A browser's file chooser has no selection limit.
+            const media = await picker.pickFromAlbum(selectionLimit);
+            return media.slice(0, selectionLimit).map(convertDuration);
+        },
         captureWithCamera: async (type) => (await picker.captureWithCamera(type)).map(convertDuration),
     };
 }

@@ -1,48 +1,49 @@
 import { useEffect, useRef } from "react";
 import { StyleSheet, View } from "react-native";
-import PagerView from "react-native-pager-view";
+import PagerView, { type PagerViewOnPageSelectedEvent } from "react-native-pager-view";
 import type { PagerProps } from "../types";
 
+/** Makes a controlled component of the native pager, which keeps its own selection. */
 export function Pager({ pageIndex, onPageIndexChange, isSwipeEnabled, children }: PagerProps) {
     const pagerRef = useRef<PagerView>(null);
-    // The native pager also reports selections that come from mounting and from setPageWithoutAnimation.
-    const hasSwipedRef = useRef(false);
-    const nativePageIndexRef = useRef(pageIndex);
-    const pageCountRef = useRef(children.length);
+    const swipedIndexRef = useRef<number | null>(null);
+    const isSelectionPendingRef = useRef(false);
 
+    // The page count is a dependency because iOS rebuilds the pager when it changes.
     useEffect(() => {
-        // iOS rebuilds the pager when the page count changes, and loses its selection.
-        if (pageIndex === nativePageIndexRef.current && children.length === pageCountRef.current) return;
-        hasSwipedRef.current = false;
-        nativePageIndexRef.current = pageIndex;
-        pageCountRef.current = children.length;
-        pagerRef.current?.setPageWithoutAnimation(pageIndex);
+        // Selecting the page that a swipe has just reached would cut its animation short.
+        const isSwipeResult = swipedIndexRef.current === pageIndex;
+        swipedIndexRef.current = null;
+        if (isSwipeResult) return;
+
+        // Android ignores the index of a page that is not mounted natively yet.
+        isSelectionPendingRef.current = true;
+        const frameId = requestAnimationFrame(() => {
+            isSelectionPendingRef.current = false;
+            pagerRef.current?.setPageWithoutAnimation(pageIndex);
+        });
+        return () => cancelAnimationFrame(frameId);
     }, [pageIndex, children.length]);
 
-    function handlePageSelected(selectedIndex: number): void {
-        if (!hasSwipedRef.current || selectedIndex === nativePageIndexRef.current) return;
-        nativePageIndexRef.current = selectedIndex;
-        onPageIndexChange(selectedIndex);
+    function handlePageSelected({ nativeEvent: { position } }: PagerViewOnPageSelectedEvent): void {
+        if (position === pageIndex || isSelectionPendingRef.current) return;
+        swipedIndexRef.current = position;
+        onPageIndexChange(position);
     }
 
     return (
         <PagerView
             ref={pagerRef}
-            style={styles.fill}
+            style={styles.pager}
             initialPage={pageIndex}
             scrollEnabled={isSwipeEnabled}
-            onPageScrollStateChanged={({ nativeEvent }) => {
-                if (nativeEvent.pageScrollState === "dragging") hasSwipedRef.current = true;
-            }}
-            onPageSelected={({ nativeEvent }) => handlePageSelected(nativeEvent.position)}
+            onPageSelected={handlePageSelected}
         >
             {children.map((page) => (
-                <View key={page.key} style={styles.fill} collapsable={false}>
-                    {page}
-                </View>
+                <View key={page.key}>{page}</View>
             ))}
         </PagerView>
     );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 } });
+const styles = StyleSheet.create({ pager: { flex: 1 } });

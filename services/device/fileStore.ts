@@ -30,8 +30,9 @@ export const fileStore: FileStore = {
     getUri: (path) => documentDirectoryUri + encodeURI(path),
 
     async listFiles(directoryName) {
-        const directory = new Directory(Paths.document, directoryName);
-        return directory.exists ? directory.list().map((entry) => `${directoryName}/${entry.name}`) : [];
+        // list() would construct a native object for each of several thousand files.
+        const fileNames = new Directory(Paths.document, directoryName).info().files ?? [];
+        return fileNames.map((fileName) => `${directoryName}/${fileName}`);
     },
 
     async readText(path) {

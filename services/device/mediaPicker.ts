@@ -20,6 +20,13 @@ function convertResult(result: ImagePicker.ImagePickerResult): PickedMedia[] {
     return result.canceled ? [] : result.assets.map(convertAsset);
 }
 
+function convertError(error: unknown, failureCode: UserErrorCode): UserError {
+    if (error instanceof UserError) return error;
+    // Below Android 10, launchCameraAsync itself requests the storage permission that the camera needs.
+    const isDenied = error instanceof Error && "code" in error && error.code === "ERR_USER_REJECTED_PERMISSIONS";
+    return new UserError(isDenied ? "cameraDenied" : failureCode, { cause: error });
+}
+
 /** The system album picker needs no permission on either platform. */
 function launchAlbum(selectionLimit: number): Promise<ImagePicker.ImagePickerResult> {
     return ImagePicker.launchImageLibraryAsync({
@@ -63,18 +70,14 @@ export function createMediaPicker(): MediaPicker {
         try {
             return convertResult(await launchPicker());
         } catch (error) {
-            throw error instanceof UserError ? error : new UserError(failureCode, { cause: error });
+            throw convertError(error, failureCode);
         } finally {
             isPickerOpen = false;
         }
     }
 
     return {
-        async pickFromAlbum(selectionLimit) {
-            const media = await pickMedia(() => launchAlbum(selectionLimit), "unreadableMedia");
-            // Android's document picker, which replaces the photo picker on older devices, ignores the limit.
-            return media.slice(0, selectionLimit);
-        },
+        pickFromAlbum: (selectionLimit) => pickMedia(() => launchAlbum(selectionLimit), "unreadableMedia"),
 
         captureWithCamera: (type) => pickMedia(() => launchCamera(type), "cameraUnavailable"),
 

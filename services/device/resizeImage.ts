@@ -1,4 +1,3 @@
-import { Mutex } from "async-mutex";
 import type { SharedRefType } from "expo";
 import { Image } from "expo-image";
 import { ImageManipulator, SaveFormat, type ImageRef } from "expo-image-manipulator";
@@ -13,9 +12,6 @@ interface Size {
 }
 
 type DecodedImage = SharedRefType<"image"> & Size;
-
-/** Only one image is decoded at a time, to bound memory use. */
-const decodeMutex = new Mutex();
 
 function getFittedSize({ width, height }: Size, maxSizePx: number): Size {
     const scale = Math.min(1, maxSizePx / Math.max(width, height));
@@ -53,13 +49,13 @@ export async function encodeImage(image: DecodedImage, maxSizePx: number, format
     }
 }
 
-export function resizeImage(uri: string, maxSizePx: number, format: ImageFormat): Promise<string> {
-    return decodeMutex.runExclusive(async () => {
-        const image = await decodeImage(uri, maxSizePx, format);
-        try {
-            return await encodeImage(image, maxSizePx, format);
-        } finally {
-            image.release();
-        }
-    });
+export async function resizeImage(uri: string, maxSizePx: number, format: ImageFormat): Promise<string> {
+    const image = await decodeImage(uri, maxSizePx, format);
+    try {
+        // loadAsync keeps a copy in expo-image's disk cache, where it would outlive the card.
+        await Image.clearDiskCache();
+        return await encodeImage(image, maxSizePx, format);
+    } finally {
+        image.release();
+    }
 }

@@ -20,7 +20,8 @@ export function createVoicePlayer(): VoicePlayer {
 
     function handleStatusUpdate(status: AudioStatus): void {
         if (status.error) endVoice("onError");
-        else if (status.didJustFinish) endVoice("onFinish");
+        // At position 0 the event was queued before replace(), and belongs to the previous voice.
+        if (status.didJustFinish && player?.currentTime !== 0) endVoice("onFinish");
     }
 
     function createNativePlayer(): AudioPlayer {

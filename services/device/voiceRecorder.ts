@@ -8,6 +8,7 @@ import {
     type RecordingStatus,
 } from "expo-audio";
 import { File } from "expo-file-system";
+import { Platform } from "react-native";
 import { MAX_VOICE_SECONDS } from "@/constants/limits";
 import { UserError } from "@/models/userError";
 import { logFailure } from "../logger";
@@ -27,8 +28,10 @@ interface Recording {
 
 /** Each recording has its own recorder, so a late event is never attributed to the next recording. */
 function createRecording(): Recording {
+    // Unlike prepareToRecordAsync, the constructor reads the platform's options from the top level only.
+    const platformOptions = Platform.OS === "ios" ? RECORDING_OPTIONS.ios : RECORDING_OPTIONS.android;
     // eslint-disable-next-line import/namespace -- AudioModule is a native object, not a module namespace.
-    const recorder = new AudioModule.AudioRecorder(RECORDING_OPTIONS);
+    const recorder = new AudioModule.AudioRecorder({ ...RECORDING_OPTIONS, ...platformOptions });
     const finalStatus = new Promise<RecordingStatus>((resolve) => {
         recorder.addListener("recordingStatusUpdate", (status) => {
             if (status.isFinished) resolve(status);
