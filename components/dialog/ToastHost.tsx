@@ -15,6 +15,10 @@ export function showToast(message: string): void {
     AccessibilityInfo.announceForAccessibility(message);
 }
 
+export function hideToast(): void {
+    Toast.hide();
+}
+
 function renderToast({ text1 }: { text1?: string }) {
     return (
         <View
