@@ -18,6 +18,10 @@ function isScrollGesture(startEvent: TouchEvent, firstMoveEvent: TouchEvent): bo
     const current = firstMoveEvent.touches[0];
     if (!start || !current || firstMoveEvent.timeStamp - startEvent.timeStamp >= LONG_PRESS_MS) return false;
 
+    // A drag that needs no hold starts within the browser's touch slop, and a handle claims its touch on a phone too.
+    if ((startEvent.target as Element).closest("[data-testid=drag-handle]")) return false;
+    if (document.querySelector("[data-testid=drag-overlay]")) return false;
+
     const axis = Math.abs(current.clientX - start.clientX) > Math.abs(current.clientY - start.clientY) ? "x" : "y";
     return firstMoveEvent.composedPath().some((target) => target instanceof Element && isScrollable(target, axis));
 }

@@ -1,48 +1,17 @@
 import { FlashList, type ListRenderItemInfo } from "@shopify/flash-list";
-import { memo, useCallback } from "react";
-import { Pressable } from "react-native";
-import { getAccessibilityActionProps, type MenuItem } from "@/components/dialog/menuItem";
-import { useCard, useSetting } from "@/hooks/useStores";
-import { getCardName, type Card } from "@/models/card";
-import { CardTile } from "./CardTile";
-import { getGridLayout, GRID_PADDING } from "./gridLayout";
+import { useCallback } from "react";
+import { View } from "react-native";
+import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import { findCellIndex, type Point } from "@/components/drag/geometry";
+import type { ScrollControl } from "@/components/drag/scrollControl";
+import { CardGridCell, type CardCallbacks } from "./CardGridCell";
+import { getCellGrid, getGridLayout, GRID_PADDING } from "./gridLayout";
+import { useListScroll } from "./useListScroll";
 import { useTileStyle } from "./useTileStyle";
 
-/** The callbacks must be stable, or every tile renders whenever the caller does. */
-interface CardCallbacks {
-    onCardPress: (card: Card, tileKey: string) => void;
-    getAccessibilityActions?: (card: Card) => MenuItem[];
-}
-
-interface CardGridCellProps extends CardCallbacks {
-    cardId: string;
-    tileKey: string;
-    tileWidth: number;
-}
-
-const CardGridCell = memo(function CardGridCell({
-    cardId,
-    tileKey,
-    tileWidth,
-    onCardPress,
-    getAccessibilityActions,
-}: CardGridCellProps) {
-    const card = useCard(cardId);
-    const cardLanguage = useSetting("cardLanguage");
-    if (!card) return null;
-
-    return (
-        <Pressable
-            role="button"
-            aria-label={getCardName(card, cardLanguage)}
-            {...(getAccessibilityActions && getAccessibilityActionProps(getAccessibilityActions(card)))}
-            onPress={() => onCardPress(card, tileKey)}
-            className="items-center py-1 active:opacity-60"
-        >
-            <CardTile card={card} width={tileWidth} tileKey={tileKey} />
-        </Pressable>
-    );
-});
+const MAX_DOUBLE_TAP_DELAY_MS = 300;
+/** Quick taps on two different cards are further apart than this. */
+const MAX_DOUBLE_TAP_DISTANCE = 32;
 
 interface CardGridProps extends CardCallbacks {
     /** Unique among mounted grids. It prefixes each tile's key. */
@@ -50,6 +19,12 @@ interface CardGridProps extends CardCallbacks {
     cardIds: string[];
     width: number;
     columnCount: number;
+    /** Extra space after the last row. */
+    bottomInset?: number;
+    scrollControl?: ScrollControl;
+    draggedCardId?: string;
+    /** The first tap has already called `onCardPress`. */
+    onCardDoubleTap?: (cardId: string) => void;
 }
 
 export function CardGrid({
@@ -57,10 +32,35 @@ export function CardGrid({
     cardIds,
     width,
     columnCount,
+    bottomInset = 0,
+    scrollControl,
+    draggedCardId,
     onCardPress,
+    onCardDoubleTap,
     getAccessibilityActions,
 }: CardGridProps) {
-    const { tileWidth } = getGridLayout(width, columnCount, useTileStyle());
+    const layout = getGridLayout(width, columnCount, useTileStyle());
+    const { tileWidth } = layout;
+    const { listRef, handleScroll, getScrollOffset } = useListScroll<string>(
+        scrollControl,
+        draggedCardId !== undefined,
+    );
+
+    function handleDoubleTap(point: Point): void {
+        const grid = getCellGrid(layout, { x: 0, y: 0, width, height: Infinity }, cardIds.length);
+        const index = findCellIndex(grid, point, getScrollOffset());
+        const cardId = index === null ? undefined : cardIds[index];
+        if (cardId !== undefined) onCardDoubleTap?.(cardId);
+    }
+
+    const doubleTap = Gesture.Tap()
+        .withTestId(`double-tap/${gridKey}`)
+        .enabled(onCardDoubleTap !== undefined)
+        .numberOfTaps(2)
+        .maxDelay(MAX_DOUBLE_TAP_DELAY_MS)
+        .maxDistance(MAX_DOUBLE_TAP_DISTANCE)
+        .runOnJS(true)
+        .onStart(handleDoubleTap);
 
     const renderCell = useCallback(
         ({ item: cardId }: ListRenderItemInfo<string>) => (
@@ -68,23 +68,31 @@ export function CardGrid({
                 cardId={cardId}
                 tileKey={`${gridKey}/${cardId}`}
                 tileWidth={tileWidth}
+                isDimmed={cardId === draggedCardId}
                 onCardPress={onCardPress}
                 getAccessibilityActions={getAccessibilityActions}
             />
         ),
-        [gridKey, tileWidth, onCardPress, getAccessibilityActions],
+        [gridKey, tileWidth, draggedCardId, onCardPress, getAccessibilityActions],
     );
 
     return (
-        <FlashList
-            data={cardIds}
-            numColumns={columnCount}
-            renderItem={renderCell}
-            keyExtractor={(cardId) => cardId}
-            // On by default. It would scroll the grid when the first visible card is moved.
-            maintainVisibleContentPosition={{ disabled: true }}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={{ padding: GRID_PADDING }}
-        />
+        <GestureDetector gesture={doubleTap}>
+            <View collapsable={false} className="flex-1">
+                <FlashList
+                    ref={listRef}
+                    testID="card-grid"
+                    data={cardIds}
+                    numColumns={columnCount}
+                    renderItem={renderCell}
+                    keyExtractor={(cardId) => cardId}
+                    // On by default. It would scroll the grid when the first visible card is moved.
+                    maintainVisibleContentPosition={{ disabled: true }}
+                    keyboardShouldPersistTaps="handled"
+                    onScroll={handleScroll}
+                    contentContainerStyle={{ padding: GRID_PADDING, paddingBottom: GRID_PADDING + bottomInset }}
+                />
+            </View>
+        </GestureDetector>
     );
 }

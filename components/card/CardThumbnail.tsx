@@ -13,7 +13,7 @@ interface CardThumbnailProps {
 }
 
 /** A stored card's picture without its name, for list rows and buttons. */
-export function CardThumbnail({ cardId, size, className = "bg-background" }: CardThumbnailProps) {
+export function CardThumbnail({ cardId, size, className = "border border-separator bg-surface" }: CardThumbnailProps) {
     const card = useCard(cardId);
 
     return (

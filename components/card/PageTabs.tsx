@@ -1,12 +1,18 @@
-import { useEffect, useRef, useState } from "react";
+import { useCallback, useEffect, useMemo, useRef, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Pressable, ScrollView, View, type LayoutRectangle } from "react-native";
+import { ScrollView, useWindowDimensions, View, type NativeScrollEvent, type NativeSyntheticEvent } from "react-native";
 import Animated, { useAnimatedStyle, useReducedMotion, withTiming } from "react-native-reanimated";
-import { AppText } from "@/components/text/AppText";
+import type { Rect } from "@/components/drag/geometry";
+import type { ScrollControl } from "@/components/drag/scrollControl";
 import type { Page } from "@/models/page";
 import { colors } from "@/theme/colors";
 import { ANIMATION_DURATION_MS } from "@/theme/metrics";
+import { PageTab } from "./PageTab";
 
+/** A 48-point tab and the separator. */
+const MIN_HEIGHT = 49;
+const LABEL_LINE_HEIGHT = 20;
+const STRIP_PADDING = 8;
 /** How much of the previous tab stays visible when the strip scrolls to the selected one. */
 const SCROLL_MARGIN = 64;
 
@@ -23,57 +29,97 @@ function Underline({ x, width }: { x: number; width: number }) {
     );
 }
 
+/** The height of PageTabs, which holds one line at the system text size. Drags compute their geometry from it. */
+export function usePageTabsHeight(): number {
+    const { fontScale } = useWindowDimensions();
+    return Math.max(MIN_HEIGHT, Math.ceil(LABEL_LINE_HEIGHT * fontScale) + 2 * STRIP_PADDING);
+}
+
+function getTabRects(tabWidths: number[], height: number): Rect[] {
+    const rects: Rect[] = [];
+    let x = STRIP_PADDING;
+    for (const width of tabWidths) {
+        rects.push({ x, y: 0, width, height });
+        x += width;
+    }
+    return rects;
+}
+
+export function getStripWidth(tabRects: Rect[]): number {
+    return tabRects.reduce((sum, { width }) => sum + width, 2 * STRIP_PADDING);
+}
+
+/** What a screen passes to make the tabs drop targets. */
+interface TabDropProps {
+    scrollControl: ScrollControl;
+    /** Non-null during a drag. It is drawn behind the tabs and scrolls with them. */
+    highlight: ReactNode;
+    /** The rectangles are relative to the scrolled content. */
+    onTabRectsChange: (tabRects: Rect[]) => void;
+}
+
 interface PageTabsProps {
     pages: Pick<Page, "id" | "name">[];
     selectedIndex: number;
+    drop?: TabDropProps;
     onPageSelect: (pageId: string) => void;
 }
 
-export function PageTabs({ pages, selectedIndex, onPageSelect }: PageTabsProps) {
+export function PageTabs({ pages, selectedIndex, drop, onPageSelect }: PageTabsProps) {
     const { t } = useTranslation();
-    const scrollRef = useRef<ScrollView>(null);
+    const ownScrollRef = useRef<ScrollView>(null);
+    const scrollRef = drop?.scrollControl.scrollRef ?? ownScrollRef;
+    const onTabRectsChange = drop?.onTabRectsChange;
     const isMotionReduced = useReducedMotion();
+    const height = usePageTabsHeight();
     const [widthsByPageId, setWidthsByPageId] = useState<Record<string, number>>({});
 
-    const tabWidths = pages.map((page) => widthsByPageId[page.id] ?? 0);
-    const selectedWidth = tabWidths[selectedIndex] ?? 0;
-    const selectedX = tabWidths.slice(0, selectedIndex).reduce((sum, width) => sum + width, 0);
+    const tabRects = useMemo(() => {
+        const tabWidths = pages.map((page) => widthsByPageId[page.id] ?? 0);
+        return getTabRects(tabWidths, height);
+    }, [pages, widthsByPageId, height]);
+    const { x: selectedX = 0, width: selectedWidth = 0 } = tabRects[selectedIndex] ?? {};
+
+    useEffect(() => onTabRectsChange?.(tabRects), [onTabRectsChange, tabRects]);
 
     useEffect(() => {
         scrollRef.current?.scrollTo({ x: Math.max(0, selectedX - SCROLL_MARGIN), animated: !isMotionReduced });
-    }, [selectedX, isMotionReduced]);
+    }, [scrollRef, selectedX, isMotionReduced]);
 
-    function storeTabWidth(pageId: string, { width }: LayoutRectangle): void {
+    const storeTabWidth = useCallback((pageId: string, width: number) => {
         if (width > 0) setWidthsByPageId((widths) => ({ ...widths, [pageId]: width }));
+    }, []);
+
+    function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
+        if (drop?.highlight === null) drop.scrollControl.offset.set(nativeEvent.contentOffset.x);
     }
 
     return (
-        <View className="border-b border-separator bg-surface">
+        <View className="border-b border-separator bg-surface" style={{ height }}>
             <ScrollView
                 ref={scrollRef}
                 horizontal
                 showsHorizontalScrollIndicator={false}
                 keyboardShouldPersistTaps="handled"
+                scrollEventThrottle={16}
+                onScroll={handleScroll}
             >
-                <View role="tablist" aria-label={t("common.pages")} className="mx-2 flex-row">
-                    {pages.map((page, index) => (
-                        <Pressable
-                            key={page.id}
-                            role="tab"
-                            aria-label={page.name}
-                            aria-selected={index === selectedIndex}
-                            onPress={() => onPageSelect(page.id)}
-                            onLayout={(event) => storeTabWidth(page.id, event.nativeEvent.layout)}
-                            className="min-h-12 min-w-16 items-center justify-center px-4 py-2 active:opacity-60"
-                        >
-                            <AppText
-                                variant="subhead"
-                                color={index === selectedIndex ? "accent" : "secondaryText"}
-                                className="font-semibold"
-                            >
-                                {page.name}
-                            </AppText>
-                        </Pressable>
+                {drop?.highlight}
+                <View
+                    role="tablist"
+                    aria-label={t("common.pages")}
+                    className="flex-row"
+                    style={{ paddingHorizontal: STRIP_PADDING }}
+                >
+                    {pages.map(({ id, name }, index) => (
+                        <PageTab
+                            key={id}
+                            pageId={id}
+                            name={name}
+                            isSelected={index === selectedIndex}
+                            onSelect={onPageSelect}
+                            onWidthChange={storeTabWidth}
+                        />
                     ))}
                     {selectedWidth > 0 && <Underline x={selectedX} width={selectedWidth} />}
                 </View>

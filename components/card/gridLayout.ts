@@ -1,3 +1,4 @@
+import type { CellGrid, Rect } from "@/components/drag/geometry";
 import { getTileMetrics, type TileStyle } from "./tileMetrics";
 
 /** With half a gap inside each cell, the outer tiles align with the 16-point gutter. */
@@ -15,4 +16,13 @@ export function getGridLayout(gridWidth: number, columnCount: number, tileStyle:
     const cellWidth = (gridWidth - 2 * GRID_PADDING) / columnCount;
     const tileWidth = Math.floor(cellWidth - GRID_GAP);
     return { columnCount, tileWidth, cellWidth, cellHeight: getTileMetrics(tileWidth, tileStyle).height + GRID_GAP };
+}
+
+/** Returns the drag geometry of a grid that fills `rect`. */
+export function getCellGrid(
+    { columnCount, cellWidth, cellHeight }: GridLayout,
+    rect: Rect,
+    cellCount: number,
+): CellGrid {
+    return { rect, padding: { x: GRID_PADDING, y: GRID_PADDING }, columnCount, cellWidth, cellHeight, cellCount };
 }

@@ -28,7 +28,7 @@ function SizedSortableList<Item>({ items, getKey, renderRow, onMove, size }: Sor
     };
     const contentLength = getContentHeight(grid);
 
-    const { gesture, source, pointers, target } = useDrag<{ index: number; rect: Rect }, number>({
+    const { areaProps, source, pointers, target } = useDrag<{ index: number; rect: Rect }, number>({
         items,
         pans: [
             createHandlePan(rect, DRAG_HANDLE_WIDTH).withTestId("row-handle"),
@@ -65,7 +65,7 @@ function SizedSortableList<Item>({ items, getKey, renderRow, onMove, size }: Sor
     }
 
     return (
-        <DragArea gesture={gesture}>
+        <DragArea {...areaProps}>
             <SortableRows
                 items={items}
                 getKey={getKey}

@@ -1,6 +1,6 @@
 import { useEffect, useState } from "react";
 import { Gesture, type GestureTouchEvent, type PanGesture, type TouchData } from "react-native-gesture-handler";
-import { useFrameCallback, useSharedValue } from "react-native-reanimated";
+import { useSharedValue, type FrameInfo } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 import { useServices } from "@/hooks/useStores";
 import { getDistance, type Point } from "./geometry";
@@ -126,7 +126,8 @@ export function useDrag<Source, Target>(options: DragOptions<Source, Target>) {
         endDrag(handlerTag, null);
     }
 
-    const autoScroll = useFrameCallback(({ timeSincePreviousFrame }) => {
+    function scrollAtEdges({ timeSincePreviousFrame }: FrameInfo): void {
+        "worklet";
         const drag = activeDrag.get();
         const currentTarget = target.get();
         const { start, current } = pointers.get();
@@ -136,9 +137,7 @@ export function useDrag<Source, Target>(options: DragOptions<Source, Target>) {
         if (scrollArea === null) return;
         applyAutoScroll(scrollArea, current, timeSincePreviousFrame ?? 0);
         updateTarget(drag.source);
-    }, false);
-
-    useEffect(() => autoScroll.setActive(source !== null), [autoScroll, source]);
+    }
 
     useEffect(
         () => () => {
@@ -159,5 +158,5 @@ export function useDrag<Source, Target>(options: DragOptions<Source, Target>) {
         ),
     );
 
-    return { gesture, source, pointers, target };
+    return { areaProps: { gesture, onFrame: source === null ? null : scrollAtEdges }, source, pointers, target };
 }

@@ -22,7 +22,8 @@ export async function startDrag(testId, startPoint) {
         if (config.enabled === false) return;
         await act(async () => {
             DeviceEventEmitter.emit(eventName, { handlerTag, ...event });
-            await jest.advanceTimersByTimeAsync(0);
+            // The worklets mock runs UI work in timers, and a fake timer set inside another is due after 1 ms.
+            await jest.advanceTimersByTimeAsync(1);
         });
     }
 
