@@ -1,82 +1,69 @@
-import { useNavigation } from "@react-navigation/native";
+import { useFocusEffect } from "@react-navigation/native";
 import { useCallback } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
-import { Gesture, GestureDetector } from "react-native-gesture-handler";
-import { useSharedValue } from "react-native-reanimated";
-import { CardGrid } from "@/components/card/CardGrid";
-import { CardPager, getPageIndex } from "@/components/card/CardPager";
-import { EmptyPage } from "@/components/card/EmptyPage";
-import { PageTabs } from "@/components/card/PageTabs";
+import { HeaderButton } from "@/components/button/HeaderButton";
+import { IconButton } from "@/components/button/IconButton";
+import { getPageIndex } from "@/components/card/CardPager";
+import { MeasuredView } from "@/components/layout/MeasuredView";
 import { Screen } from "@/components/layout/Screen";
+import { ScreenHeader } from "@/components/layout/ScreenHeader";
+import { AppText } from "@/components/text/AppText";
 import { usePagesWithUnfiled } from "@/hooks/usePagesWithUnfiled";
 import { useActions, useSession, useSetting } from "@/hooks/useStores";
-import type { Card } from "@/models/card";
-import type { Page } from "@/models/page";
+import { GalleryBoard } from "./GalleryBoard";
+import { GallerySearch } from "./GallerySearch";
+import { PageMenuButton } from "./PageMenuButton";
+import { useGalleryMode } from "./useGalleryMode";
 
 export function GalleryScreen() {
     const { t } = useTranslation();
-    const navigation = useNavigation();
-    const { playCard, openGalleryPage } = useActions();
-    const pages = usePagesWithUnfiled();
-    const cardsPerRow = useSetting("cardsPerRow");
+    const { openGalleryPage } = useActions();
     const isLocked = useSetting("cardEditLock");
+    const pages = usePagesWithUnfiled();
     const galleryPageId = useSession((session) => session.galleryPageId);
-    const selectedIndex = getPageIndex(pages, galleryPageId);
-    const pressedCardId = useSharedValue<string | null>(null);
+    const page = pages[getPageIndex(pages, galleryPageId)];
+    const pageId = page?.id;
+    const [mode, setMode] = useGalleryMode();
 
-    const speakCard = useCallback(
-        (card: Card, tileKey: string) => {
-            playCard(card, tileKey, { playsMovie: false });
-            pressedCardId.set(card.id);
-        },
-        [playCard, pressedCardId],
+    // Storing a fallback page keeps Gallery from jumping back to Unfiled when that has cards again.
+    useFocusEffect(
+        useCallback(() => {
+            if (pageId !== undefined) openGalleryPage(pageId);
+        }, [openGalleryPage, pageId]),
     );
 
-    const getCardActions = useCallback(
-        (card: Card) => [
-            { label: t("gallery.edit"), onPress: () => navigation.navigate("CardEditor", { cardId: card.id }) },
-        ],
-        [navigation, t],
+    if (!page) return null;
+
+    const searchButton = (
+        <IconButton label={t("gallery.searchCards")} icon="search" onPress={() => setMode("search")} />
     );
-
-    const doubleTap = Gesture.Tap()
-        .withTestId("card-double-tap")
-        .enabled(!isLocked)
-        .numberOfTaps(2)
-        .runOnJS(true)
-        .onStart(() => {
-            const cardId = pressedCardId.get();
-            if (cardId !== null) navigation.navigate("CardEditor", { cardId });
-        });
-
-    function renderPage({ id, cardIds }: Page, width: number) {
-        if (cardIds.length === 0) return <EmptyPage canCreateCard={!isLocked} />;
-        return (
-            <CardGrid
-                gridKey={`gallery/${id}`}
-                cardIds={cardIds}
-                width={width}
-                columnCount={cardsPerRow}
-                onCardPress={speakCard}
-                getAccessibilityActions={isLocked ? undefined : getCardActions}
-            />
-        );
-    }
+    const rightButtonByMode = {
+        browse: !isLocked && <PageMenuButton page={page} onOrganize={() => setMode("organize")} />,
+        organize: <HeaderButton label={t("common.done")} isPrimary onPress={() => setMode("browse")} />,
+        search: null,
+    };
 
     return (
         <Screen>
-            <PageTabs pages={pages} selectedIndex={selectedIndex} onPageSelect={openGalleryPage} />
-            <GestureDetector gesture={doubleTap} touchAction="pan-y">
-                <View collapsable={false} className="flex-1">
-                    <CardPager
-                        pages={pages}
-                        selectedIndex={selectedIndex}
-                        onPageSelect={openGalleryPage}
-                        renderPage={renderPage}
-                    />
-                </View>
-            </GestureDetector>
+            <ScreenHeader
+                title={t("common.tabs.gallery")}
+                left={mode === "browse" && searchButton}
+                right={rightButtonByMode[mode]}
+            />
+            {mode === "search" ? (
+                <GallerySearch onClose={() => setMode("browse")} />
+            ) : (
+                <MeasuredView>
+                    {(size) => (
+                        <GalleryBoard pages={pages} page={page} size={size} isOrganizing={mode === "organize"} />
+                    )}
+                </MeasuredView>
+            )}
+            {mode === "organize" && (
+                <AppText variant="subhead" color="accent" className="bg-accentTint px-4 py-3 text-center">
+                    {t("gallery.organizeHint")}
+                </AppText>
+            )}
         </Screen>
     );
 }
