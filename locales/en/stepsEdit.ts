@@ -1,1 +1,7 @@
-export const stepsEdit = {};
+export const stepsEdit = {
+    undo: "Undo",
+    newCard: "New card",
+    coverAndRewards: "Cover and rewards",
+    addHint: "Drag a card here, or tap it",
+    fullHint: "Remove a step to add another",
+};
