@@ -1,6 +1,7 @@
 import { useFonts } from "expo-font";
 import * as SplashScreen from "expo-splash-screen";
 import { useEffect, useState, type ReactNode } from "react";
+import { View } from "react-native";
 import { useStore } from "zustand";
 import { useStores } from "@/hooks/useStores";
 import { LoadIssueScreen } from "@/screens/errors/LoadIssueScreen";
@@ -23,8 +24,18 @@ export function LoadGate({ children }: { children: ReactNode }) {
     if (!isReady) return null;
 
     const issue = issues.find((candidate) => !dismissedIssues.includes(candidate));
-    if (issue)
-        return <LoadIssueScreen issue={issue} onContinue={() => setDismissedIssues([...dismissedIssues, issue])} />;
 
-    return children;
+    // The app stays mounted below the message, because a later save can raise an issue while a draft is open.
+    return (
+        <>
+            <View className="flex-1" collapsable={false} aria-hidden={issue !== undefined}>
+                {children}
+            </View>
+            {issue && (
+                <View className="absolute inset-0">
+                    <LoadIssueScreen issue={issue} onContinue={() => setDismissedIssues([...dismissedIssues, issue])} />
+                </View>
+            )}
+        </>
+    );
 }
