@@ -68,6 +68,15 @@ export function createStepRunActions(context: StoreContext, { playCard, stopMovi
         if (card) playCard(card, getStepTileKey(index), options);
     }
 
+    function moveFocus(index: number): void {
+        const { run } = stepRunStore.getState();
+        const nextRun = focusStep(run, index);
+        if (nextRun === run) return;
+        // A movie plays only on the focused step, whose tile may be the only one shown.
+        if (playbackStore.getState().movieTileKey === getStepTileKey(run.focusedIndex)) stopMovie();
+        stepRunStore.setState({ run: nextRun, focusTimeMs: Date.now() });
+    }
+
     /** Applies a completion or a reversion: the focused step speaks, scrolls into view and starts its timer. */
     function applyProgress(run: StepRun): void {
         if (isRunComplete(run, stepRunStore.getState().cardIds.length)) stopPlayback();
@@ -84,6 +93,7 @@ export function createStepRunActions(context: StoreContext, { playCard, stopMovi
     return {
         resetStepRun,
         playStep,
+        focusStep: moveFocus,
 
         startStepRun(): void {
             const stepSet = getOpenStepSet();
@@ -97,13 +107,9 @@ export function createStepRunActions(context: StoreContext, { playCard, stopMovi
             });
         },
 
-        focusStep(index: number): void {
-            const { run } = stepRunStore.getState();
-            const nextRun = focusStep(run, index);
-            if (nextRun === run) return;
-            // A movie plays only on the focused step, whose tile may be the only one shown.
-            if (playbackStore.getState().movieTileKey === getStepTileKey(run.focusedIndex)) stopMovie();
-            stepRunStore.setState({ run: nextRun, focusTimeMs: Date.now() });
+        playAndFocusStep(index: number): void {
+            playStep(index, { playsMovie: true });
+            moveFocus(index);
         },
 
         completeStep(index: number): void {

@@ -3,7 +3,7 @@ import type { en } from "../en";
 export const steps: typeof en.steps = {
     edit: "てじゅんを へんしゅう",
     savedSteps: "ほぞんした てじゅん",
-    empty: "まだ カードが ありません。えんぴつを おして ついかしてね",
+    empty: "まだ カードが ありません\nえんぴつで ついかしてね",
     emptyLocked: "まだ カードが ありません",
     addCards: "カードを ついか",
     progress: "{{stepCount}}この うち {{number}}ばんめ",

@@ -27,10 +27,10 @@ export function CardViewerScreen() {
     const name = card && getCardName(card, cardLanguage);
     const caption = (
         <AppText
-            variant="title1"
+            variant="title2"
             color="white"
             maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
-            className="px-14 py-3 text-center"
+            className={`py-4 text-center ${textPosition === "top" ? "px-14" : "px-4"}`}
             // The font has one weight. Android would replace it with the system font for any other.
             style={{ fontFamily: CARD_FONT_FAMILY, fontWeight: "normal" }}
         >

@@ -10,22 +10,22 @@ import { GUTTER } from "@/theme/metrics";
 import { CardViewerButton } from "./CardViewerButton";
 import { StepCard } from "./StepCard";
 import { MAX_CONTROL_FONT_SCALE, MIN_TILE_WIDTH, STEP_SIDE_WIDTH, TIMER_HEIGHT } from "./stepMetrics";
-import { StepTimer, useHasTimer } from "./StepTimer";
+import type { StepsLayoutProps } from "./stepsLayoutProps";
+import { StepTimer } from "./StepTimer";
 
 /** Leaves room for the "Now" badge, which overlaps the tile's top edge. */
 const VERTICAL_MARGIN = 10;
+const BADGE_GAP = 6;
 
-interface FocusedStepProps {
-    cardIds: string[];
+interface FocusedStepProps extends StepsLayoutProps {
     showsNowBadge?: boolean;
 }
 
 /** The focused step as one large card, with its timer. On its own it is the "One step" layout. */
-export function FocusedStep({ cardIds, showsNowBadge }: FocusedStepProps) {
+export function FocusedStep({ cardIds, showsTimer, showsNowBadge }: FocusedStepProps) {
     const { t } = useTranslation();
     const tileStyle = useTileStyle();
     const cardLanguage = useSetting("cardLanguage");
-    const hasTimer = useHasTimer(cardIds);
     const index = useStepRun(({ run }) => run.focusedIndex);
     const card = useCard(cardIds[index]);
 
@@ -34,16 +34,19 @@ export function FocusedStep({ cardIds, showsNowBadge }: FocusedStepProps) {
 
         const tileBox = {
             width: size.width - 2 * GUTTER,
-            height: size.height - 2 * VERTICAL_MARGIN - (hasTimer ? TIMER_HEIGHT : 0),
+            height: size.height - 2 * VERTICAL_MARGIN - (showsTimer ? TIMER_HEIGHT : 0),
         };
         const width = Math.max(MIN_TILE_WIDTH, getFittingTileWidth(tileBox, tileStyle));
         const pictureBottom = tileStyle.textPosition === "bottom" ? getTileMetrics(width, tileStyle).nameHeight : 0;
-        // The close-up button is beside the tile where there is room, and otherwise on a corner of the picture.
+        // The close-up button and the badge are beside the tile where there is room, and otherwise on it.
         const sideWidth = (size.width - width) / 2;
-        const buttonPosition =
-            sideWidth >= STEP_SIDE_WIDTH
-                ? { top: 0, right: sideWidth - STEP_SIDE_WIDTH }
-                : { bottom: pictureBottom, right: sideWidth };
+        const hasSideRoom = sideWidth >= STEP_SIDE_WIDTH;
+        const badgePosition = hasSideRoom
+            ? { top: GUTTER, right: sideWidth + width + BADGE_GAP }
+            : { top: -VERTICAL_MARGIN, left: sideWidth + GUTTER };
+        const buttonPosition = hasSideRoom
+            ? { top: 0, right: sideWidth - STEP_SIDE_WIDTH }
+            : { bottom: pictureBottom, right: sideWidth };
 
         return (
             <View className="absolute inset-0 items-center justify-center">
@@ -60,7 +63,7 @@ export function FocusedStep({ cardIds, showsNowBadge }: FocusedStepProps) {
                         <View
                             aria-hidden
                             className="pointer-events-none absolute rounded-full bg-accent px-3 py-0.5"
-                            style={{ top: -VERTICAL_MARGIN, left: sideWidth + GUTTER }}
+                            style={badgePosition}
                         >
                             <AppText variant="headline" color="white" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
                                 {t("steps.now")}
@@ -71,7 +74,7 @@ export function FocusedStep({ cardIds, showsNowBadge }: FocusedStepProps) {
                         <CardViewerButton cardId={card.id} />
                     </View>
                 </View>
-                {hasTimer && (
+                {showsTimer && (
                     <View className="min-w-48" style={{ width }}>
                         <StepTimer />
                     </View>

@@ -65,16 +65,16 @@ export function NextStep({ cardIds, pictureSize, isColumn }: NextStepProps) {
         );
     }
 
-    const closeUpAction = { label: t("steps.closeUp"), onPress: () => openCardViewer(card.id) };
+    const openViewerAction = { label: t("steps.closeUp"), onPress: () => openCardViewer(card.id) };
 
     return (
         <Pressable
             role="button"
             aria-label={label}
-            {...getAccessibilityActionProps([closeUpAction])}
+            {...getAccessibilityActionProps([openViewerAction])}
             delayLongPress={longPressDurationMs}
             onPress={() => playStep(index, { playsMovie: false })}
-            onLongPress={closeUpAction.onPress}
+            onLongPress={openViewerAction.onPress}
             className={`active:opacity-60 ${frameClass}`}
         >
             <CardThumbnail cardId={card.id} size={pictureSize} className="bg-surface" />

@@ -25,7 +25,15 @@ export function ProgressLine({ stepCount }: { stepCount: number }) {
     useAnnouncement(isScreenFocused ? announcement : undefined);
 
     return (
-        <View accessible role="img" aria-label={label} className="flex-row items-center gap-3 px-4 py-2">
+        <View
+            accessible
+            role="progressbar"
+            aria-label={label}
+            aria-valuemin={0}
+            aria-valuemax={stepCount}
+            aria-valuenow={run.doneIndexes.length}
+            className="flex-row items-center gap-3 px-4 py-2"
+        >
             <View className={`flex-1 flex-row ${stepCount > MAX_SPACED_SEGMENT_COUNT ? "gap-px" : "gap-1"}`}>
                 {Array.from({ length: stepCount }, (_, index) => (
                     <View key={index} className={`h-2.5 flex-1 rounded-full ${getSegmentClass(run, index)}`} />

@@ -6,7 +6,6 @@ import { AppText } from "@/components/text/AppText";
 import { useSinglePress } from "@/hooks/useSinglePress";
 import { useActions, useStepRun } from "@/hooks/useStores";
 import { MAX_CONTROL_FONT_SCALE } from "./stepMetrics";
-import { useIsShortLayout } from "./useIsShortLayout";
 
 const VARIANTS = {
     primary: { className: "flex-[2.4] flex-row gap-2 bg-success", color: "white", iconSize: 28, textVariant: "title3" },
@@ -52,55 +51,32 @@ export function RunControls({ isComplete }: { isComplete: boolean }) {
     const { t } = useTranslation();
     const navigation = useNavigation();
     const actions = useActions();
-    const isShort = useIsShortLayout();
     const run = useStepRun((state) => state.run);
     const completeFocusedStep = useSinglePress(() => actions.completeStep(run.focusedIndex));
     const revertStep = useSinglePress(actions.revertStep);
 
-    const goBackButton = (
-        <RunButton
-            label={t("steps.goBack")}
-            icon="arrow-undo"
-            variant="secondary"
-            isDisabled={run.doneIndexes.length === 0}
-            onPress={revertStep}
-        />
-    );
-    const finishedButton = (
-        <RunButton
-            label={t("steps.finished")}
-            icon="checkmark-circle"
-            variant="primary"
-            isDisabled={isComplete}
-            onPress={completeFocusedStep}
-        />
-    );
-    const sayButton = (
-        <RunButton
-            label={t("steps.say")}
-            icon="chatbubble"
-            variant="secondary"
-            onPress={() => navigation.navigate("Say")}
-        />
-    );
-
-    if (isShort) {
-        return (
-            <View className="flex-1 gap-2 p-2">
-                {finishedButton}
-                <View className="flex-row gap-2">
-                    {goBackButton}
-                    {sayButton}
-                </View>
-            </View>
-        );
-    }
-
     return (
         <View className="w-full max-w-form flex-row gap-2 self-center px-4 py-2">
-            {goBackButton}
-            {finishedButton}
-            {sayButton}
+            <RunButton
+                label={t("steps.goBack")}
+                icon="arrow-undo"
+                variant="secondary"
+                isDisabled={run.doneIndexes.length === 0}
+                onPress={revertStep}
+            />
+            <RunButton
+                label={t("steps.finished")}
+                icon="checkmark-circle"
+                variant="primary"
+                isDisabled={isComplete}
+                onPress={completeFocusedStep}
+            />
+            <RunButton
+                label={t("steps.say")}
+                icon="chatbubble"
+                variant="secondary"
+                onPress={() => navigation.navigate("Say")}
+            />
         </View>
     );
 }

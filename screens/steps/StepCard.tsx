@@ -10,7 +10,7 @@ import { DoneMark } from "./DoneMark";
 import { useOpenCardViewer } from "./useOpenCardViewer";
 
 const DONE_OPACITY = 0.4;
-const DONE_MARK_RATIO = 0.3;
+const DONE_MARK_RATIO = 0.26;
 
 interface StepCardProps {
     card: Card;
@@ -25,18 +25,13 @@ interface StepCardProps {
 /** A step's tile with the gestures that every layout shares: tap, long press and swipe right. */
 export function StepCard({ card, index, label, width, swipeTestID, showsPlayback }: StepCardProps) {
     const { t } = useTranslation();
-    const { playStep, focusStep, completeStep } = useActions();
+    const { playAndFocusStep, focusStep, completeStep } = useActions();
     const openCardViewer = useOpenCardViewer();
     const longPressDurationMs = useSetting("longPressDurationMs");
     const isFocused = useStepRun(({ run }) => run.focusedIndex === index);
     const isDone = useStepRun(({ run }) => run.doneIndexes.includes(index));
 
-    function handlePress(): void {
-        playStep(index, { playsMovie: true });
-        focusStep(index);
-    }
-
-    const closeUpAction = { label: t("steps.closeUp"), onPress: () => openCardViewer(card.id) };
+    const openViewerAction = { label: t("steps.closeUp"), onPress: () => openCardViewer(card.id) };
     const completeAction = { label: t("steps.finished"), onPress: () => completeStep(index) };
 
     return (
@@ -58,10 +53,10 @@ export function StepCard({ card, index, label, width, swipeTestID, showsPlayback
                 role="button"
                 aria-label={label}
                 accessibilityState={{ selected: isFocused }}
-                {...getAccessibilityActionProps(isFocused ? [completeAction, closeUpAction] : [closeUpAction])}
+                {...getAccessibilityActionProps(isFocused ? [completeAction, openViewerAction] : [openViewerAction])}
                 delayLongPress={longPressDurationMs}
-                onPress={handlePress}
-                onLongPress={closeUpAction.onPress}
+                onPress={() => playAndFocusStep(index)}
+                onLongPress={openViewerAction.onPress}
                 className="active:opacity-80"
             >
                 <View testID="step-tile" aria-hidden={isDone} style={{ opacity: isDone ? DONE_OPACITY : 1 }}>
@@ -73,7 +68,7 @@ export function StepCard({ card, index, label, width, swipeTestID, showsPlayback
                     />
                 </View>
                 {isDone && (
-                    <View testID="done-mark" className="absolute inset-0 items-center justify-center">
+                    <View testID="done-mark" className="absolute bottom-1/4 right-2">
                         <DoneMark size={width * DONE_MARK_RATIO} />
                     </View>
                 )}

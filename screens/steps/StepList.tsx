@@ -13,6 +13,8 @@ const ROW_GAP = 12;
 const MAX_TILE_WIDTH = 224;
 /** Leaves the edges of the adjacent steps visible. */
 const MAX_TILE_HEIGHT_RATIO = 0.72;
+/** Beside the large card, the list is an overview of several steps. */
+const MAX_OVERVIEW_TILE_HEIGHT_RATIO = 0.45;
 
 interface StepListProps {
     cardIds: string[];
@@ -31,7 +33,7 @@ export function StepList({ cardIds, size, isBesideLargeCard }: StepListProps) {
     const sidesWidth = STEP_SIDE_WIDTH * (isBesideLargeCard ? 1 : 2);
     const tileBox = {
         width: Math.min(MAX_TILE_WIDTH, size.width - sidesWidth),
-        height: size.height * MAX_TILE_HEIGHT_RATIO,
+        height: size.height * (isBesideLargeCard ? MAX_OVERVIEW_TILE_HEIGHT_RATIO : MAX_TILE_HEIGHT_RATIO),
     };
     const tileWidth = Math.max(MIN_TILE_WIDTH, getFittingTileWidth(tileBox, tileStyle));
     const rowHeight = getTileMetrics(tileWidth, tileStyle).height + ROW_GAP;

@@ -1,7 +1,8 @@
 import { useFocusEffect } from "@react-navigation/native";
 import { useCallback, useEffect } from "react";
 import { View } from "react-native";
-import { useSetting, useStepRun, useStores } from "@/hooks/useStores";
+import { useDatabase, useSetting, useStepRun, useStores } from "@/hooks/useStores";
+import { findCard } from "@/models/database";
 import { isRunComplete } from "@/models/stepRun";
 import type { StepSet } from "@/models/stepSet";
 import { AllDone } from "./AllDone";
@@ -11,6 +12,7 @@ import { NowAndNextLayout } from "./NowAndNextLayout";
 import { ProgressLine } from "./ProgressLine";
 import { RunControls } from "./RunControls";
 import { SavedStepsBar } from "./SavedStepsBar";
+import { StepTimer } from "./StepTimer";
 import { useIsShortLayout } from "./useIsShortLayout";
 
 const LAYOUTS = { list: ListLayout, nowAndNext: NowAndNextLayout, oneStep: FocusedStep };
@@ -22,6 +24,7 @@ export function StepRunView({ stepSet: { cardIds, rewardCardIds } }: { stepSet: 
     const isShort = useIsShortLayout();
     const isStarted = useStepRun((state) => state.isStarted);
     const isComplete = useStepRun(({ run }) => isRunComplete(run, cardIds.length));
+    const hasTimer = useDatabase((database) => cardIds.some((cardId) => findCard(database, cardId)?.timerSeconds));
 
     // After a reset, the next run and its first timer start only once Steps is the visible screen.
     useFocusEffect(
@@ -34,13 +37,27 @@ export function StepRunView({ stepSet: { cardIds, rewardCardIds } }: { stepSet: 
         if (isStarted && !isComplete) return services.keepAwake.acquireWakeLock();
     }, [isStarted, isComplete, services]);
 
+    const progressLine = <ProgressLine stepCount={cardIds.length} />;
+
     return (
         <View className={`flex-1 ${isShort ? "flex-row" : ""}`}>
             <View className="flex-1 overflow-hidden">
-                <ProgressLine stepCount={cardIds.length} />
-                {isComplete ? <AllDone rewardCardIds={rewardCardIds} /> : <Layout cardIds={cardIds} />}
+                {!isShort && progressLine}
+                {isComplete ? (
+                    <AllDone rewardCardIds={rewardCardIds} />
+                ) : (
+                    <Layout cardIds={cardIds} showsTimer={hasTimer && !isShort} />
+                )}
             </View>
-            <View className={isShort ? "w-[30%] min-w-48 border-l border-separator" : ""}>
+            <View className={isShort ? "w-80 border-l border-separator" : ""}>
+                {isShort && (
+                    <View className="flex-1">
+                        {progressLine}
+                        <View className="flex-1 justify-center px-4">
+                            <StepTimer />
+                        </View>
+                    </View>
+                )}
                 <RunControls isComplete={isComplete} />
                 <SavedStepsBar />
             </View>

@@ -1,13 +1,7 @@
 import { View } from "react-native";
-import { useCard, useDatabase, useStepRun } from "@/hooks/useStores";
-import { findCard } from "@/models/database";
+import { useCard, useStepRun } from "@/hooks/useStores";
 import { TIMER_HEIGHT } from "./stepMetrics";
 import { TimerBar } from "./TimerBar";
-
-/** True when any of the steps has a timer. The layout then reserves room for it throughout the run. */
-export function useHasTimer(cardIds: string[]): boolean {
-    return useDatabase((database) => cardIds.some((cardId) => findCard(database, cardId)?.timerSeconds));
-}
 
 /** Shows the focused step's timer. It keeps its height for a step without one, so focus never changes the layout. */
 export function StepTimer() {

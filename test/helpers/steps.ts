@@ -1,0 +1,36 @@
+import { screen, userEvent } from "@testing-library/react-native";
+import { buildDatabase, buildStepSet, buildVoicedCard, getIds } from "./builders";
+import { pressButton } from "./interactions";
+import { advanceTime, renderApp } from "./renderApp";
+
+/** After this long, a second press of the same button is not a double tap. */
+export const REPEAT_PRESS_INTERVAL_MS = 600;
+
+/** Builds one step set, "Wash", with a step for each of `cards`. */
+export function buildStepsDatabase(cards = ["Soap", "Rub", "Dry"].map((name) => buildVoicedCard(name))) {
+    return buildDatabase({ cards, stepSets: [buildStepSet("Wash", getIds(cards))] });
+}
+
+/** Launches the app with the options of `renderApp` and opens Steps. */
+export async function openSteps({ database = buildStepsDatabase(), ...options } = {}) {
+    const services = await renderApp({ database, ...options });
+    await pressButton("Steps");
+    return services;
+}
+
+/** `number` starts at 1. */
+export function getStep(number) {
+    return screen.getByRole("button", { name: new RegExp(`^Step ${number}[:,]`) });
+}
+
+export async function finishSteps(stepCount) {
+    for (let index = 0; index < stepCount; index++) {
+        await advanceTime(REPEAT_PRESS_INTERVAL_MS);
+        await pressButton("Finished");
+    }
+}
+
+export async function longPressElement(element, durationMs = 600) {
+    await userEvent.longPress(element, { duration: durationMs });
+    await advanceTime(0);
+}
