@@ -5,6 +5,7 @@ import { copyHelpToPreview, HELP_URL_PATH } from "./expo/helpPage";
 
 const PHONE_PORT = 8081;
 const PREVIEW_PORT = 8082;
+const PARENT_POLL_INTERVAL_MS = 1000;
 
 function getLanAddress(): string {
     const interfaces = Object.values(os.networkInterfaces()).flat();
@@ -34,6 +35,12 @@ function startServer(projectRoot: string, port: number, stdio: StdioOptions): vo
 }
 
 for (const event of ["SIGINT", "SIGTERM", "SIGHUP", "exit"]) process.on(event, stopServers);
+
+// A signal to npm ends only the shell that started this script, which shows here as a new parent process.
+const parentProcessId = process.ppid;
+setInterval(() => {
+    if (process.ppid !== parentProcessId) stopServers();
+}, PARENT_POLL_INTERVAL_MS).unref();
 
 copyHelpToPreview();
 // Only the phone server gets the terminal, for its QR code and key commands.
