@@ -34,6 +34,8 @@ export function TabNavigator() {
             screenOptions={{
                 ...HEADER_OPTIONS,
                 tabBarHideOnKeyboard: true,
+                // The default icon box leaves too little height for a Japanese label.
+                tabBarIconStyle: { height: 24 },
                 tabBarInactiveTintColor: colors.secondaryText,
             }}
         >
