@@ -97,13 +97,18 @@ export function createCardContent(values: CardFormValues, cardLanguage: Language
     return { nameByLang, ...visual, text, bgColor, voicePath, timerSeconds };
 }
 
+/** The image catalog's English names are in lowercase, and some exceed the limit. */
+function formatSuggestion(suggestion: string): string {
+    return truncateName(suggestion.charAt(0).toUpperCase() + suggestion.slice(1), MAX_CARD_NAME_LENGTH);
+}
+
 /** Fills in each name that is blank, or that still has the value which `previousSuggestions` gave it. */
 export function fillEmptyNames(names: NameByLang, suggestions: NameByLang, previousSuggestions?: NameByLang) {
     const filledNames = { ...names };
     for (const language of LANGUAGES) {
-        const previousName = truncateName(previousSuggestions?.[language] ?? "", MAX_CARD_NAME_LENGTH);
+        const previousName = formatSuggestion(previousSuggestions?.[language] ?? "");
         if (isBlank(names[language]) || names[language] === previousName) {
-            filledNames[language] = truncateName(suggestions[language], MAX_CARD_NAME_LENGTH);
+            filledNames[language] = formatSuggestion(suggestions[language]);
         }
     }
     return filledNames;

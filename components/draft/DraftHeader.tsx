@@ -8,19 +8,19 @@ import { useHardwareBack } from "@/hooks/useHardwareBack";
 interface DraftHeaderProps {
     title: string;
     hasChanges: boolean;
+    canCancel: boolean;
     canSave: boolean;
-    isSaving: boolean;
     onSave: () => void;
 }
 
 /** A form's Cancel and Save. With changes, Cancel and Android's Back ask before they close the screen. */
-export function DraftHeader({ title, hasChanges, canSave, isSaving, onSave }: DraftHeaderProps) {
+export function DraftHeader({ title, hasChanges, canCancel, canSave, onSave }: DraftHeaderProps) {
     const { t } = useTranslation();
     const { showConfirmation } = useDialogs();
     const closeScreen = useCloseScreen();
 
     function requestClose(): void {
-        if (isSaving) return;
+        if (!canCancel) return;
         if (!hasChanges) return closeScreen();
 
         showConfirmation({
@@ -38,10 +38,8 @@ export function DraftHeader({ title, hasChanges, canSave, isSaving, onSave }: Dr
     return (
         <ScreenHeader
             title={title}
-            left={<HeaderButton label={t("common.cancel")} isDisabled={isSaving} onPress={requestClose} />}
-            right={
-                <HeaderButton label={t("common.save")} isPrimary isDisabled={!canSave || isSaving} onPress={onSave} />
-            }
+            left={<HeaderButton label={t("common.cancel")} isDisabled={!canCancel} onPress={requestClose} />}
+            right={<HeaderButton label={t("common.save")} isPrimary isDisabled={!canSave} onPress={onSave} />}
         />
     );
 }

@@ -1,12 +1,9 @@
-import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, Keyboard, Pressable } from "react-native";
 import { Icon } from "@/components/icon/Icon";
+import { useCooldown } from "@/hooks/useCooldown";
 import type { Recorder } from "@/hooks/useVoiceRecorder";
 import { colors } from "@/theme/colors";
-
-/** Longer than a double tap, and shorter than a one-word recording. */
-const COOLDOWN_MS = 400;
 
 interface RecordButtonProps {
     recorder: Recorder;
@@ -17,19 +14,13 @@ interface RecordButtonProps {
 /** Record and Stop in one position. It is disabled briefly after a press, so that a double tap does not do both. */
 export function RecordButton({ recorder, size, isDisabled }: RecordButtonProps) {
     const { t } = useTranslation();
-    const [isInCooldown, setIsInCooldown] = useState(false);
+    const { isInCooldown, startCooldown } = useCooldown();
     const isRecording = recorder.status === "recording";
     const isBusy = recorder.status === "starting" || recorder.status === "stopping";
 
-    useEffect(() => {
-        if (!isInCooldown) return;
-        const timer = setTimeout(() => setIsInCooldown(false), COOLDOWN_MS);
-        return () => clearTimeout(timer);
-    }, [isInCooldown]);
-
     function toggleRecording(): void {
         Keyboard.dismiss();
-        setIsInCooldown(true);
+        startCooldown();
         if (isRecording) void recorder.stopRecording();
         else void recorder.startRecording();
     }

@@ -5,7 +5,6 @@ export const stepsFromPhotos = {
     takePhotos: "Take photos",
     cameraMessage: "The camera opens again after each photo. Close it when you have them all.",
     stepSetName: "Name of these steps",
-    defaultStepSetName: "Untitled steps",
     stepName: "Name of step {{stepNumber}}",
     defaultStepName: "Step {{stepNumber}}",
     moveUp: "Move step {{stepNumber}} up",

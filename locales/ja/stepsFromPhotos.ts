@@ -7,7 +7,6 @@ export const stepsFromPhotos: typeof en.stepsFromPhotos = {
     takePhotos: "続けて写真を撮る",
     cameraMessage: "写真を撮るたびにカメラがまた開きます。撮り終えたらカメラを閉じてください。",
     stepSetName: "てじゅんの名前",
-    defaultStepSetName: "なまえのない てじゅん",
     stepName: "ステップ{{stepNumber}}の名前",
     defaultStepName: "ステップ {{stepNumber}}",
     moveUp: "ステップ{{stepNumber}}を上へ移動",

@@ -5,6 +5,7 @@ import { DraftHeader } from "@/components/draft/DraftHeader";
 import { DraftScrollView } from "@/components/draft/DraftScrollView";
 import { useCloseWhenLocked } from "@/components/draft/useCloseWhenLocked";
 import { Screen } from "@/components/layout/Screen";
+import { useCooldown } from "@/hooks/useCooldown";
 import { useDraftFiles } from "@/hooks/useDraftFiles";
 import { useIsWideLayout } from "@/hooks/useIsWideLayout";
 import { getMediaPaths } from "@/models/card";
@@ -27,6 +28,7 @@ export function CardEditorScreen({ route }: { route: { params?: CardEditorParams
     const { t } = useTranslation();
     const isWideLayout = useIsWideLayout();
     const [isImageLibraryOpen, setIsImageLibraryOpen] = useState(false);
+    const { isInCooldown, startCooldown } = useCooldown();
 
     const form = useCardForm(params);
     const { isDirty, isSubmitting } = form.formState;
@@ -46,24 +48,29 @@ export function CardEditorScreen({ route }: { route: { params?: CardEditorParams
         setIsImageLibraryOpen(true);
     }
 
-    function selectImage(image: CatalogImage): void {
-        visualField.selectImage(image);
+    function closeImageLibrary(): void {
+        startCooldown();
         setIsImageLibraryOpen(false);
     }
 
+    function selectImage(image: CatalogImage): void {
+        visualField.selectImage(image);
+        closeImageLibrary();
+    }
+
     // The library replaces the fields, so the uncontrolled name inputs mount again with the names that it filled in.
-    if (isImageLibraryOpen) return <ImageLibrary onSelect={selectImage} onClose={() => setIsImageLibraryOpen(false)} />;
+    if (isImageLibraryOpen) return <ImageLibrary onSelect={selectImage} onClose={closeImageLibrary} />;
 
     return (
         <Screen insetEdges={["bottom"]}>
             <DraftHeader
                 title={t(params.cardId ? "cardEditor.editTitle" : "cardEditor.createTitle")}
                 hasChanges={hasChanges}
-                canSave={!isImporting}
-                isSaving={isSubmitting}
+                canCancel={!isSubmitting && !isInCooldown}
+                canSave={!isSubmitting && !isImporting}
                 onSave={saveCard}
             />
-            <DraftScrollView isSaving={isSubmitting}>
+            <DraftScrollView isDisabled={isSubmitting || isInCooldown}>
                 <View className={`gap-3 ${isWideLayout ? "flex-row" : ""}`}>
                     <CardPreview control={form.control} isImporting={isImporting} />
                     <View className={`gap-4 ${isWideLayout ? "flex-1" : ""}`}>

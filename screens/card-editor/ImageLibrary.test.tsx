@@ -26,13 +26,13 @@ describe("browsing", () => {
     it("shows the images of the selected category", async () => {
         await openImageLibrary();
         await pressControl("tab", "Animals");
-        expect(screen.getByRole("button", { name: "Dog" })).toBeOnTheScreen();
+        expect(screen.getByRole("button", { name: "dog" })).toBeOnTheScreen();
     });
 
     it.each(["DOG", "いぬ", "イヌ"])("searches every category for %s", async (query) => {
         await openImageLibrary();
         await typeText("Search pictures", query);
-        expect(screen.getByRole("button", { name: "Dog" })).toBeOnTheScreen();
+        expect(screen.getByRole("button", { name: "dog" })).toBeOnTheScreen();
     });
 
     it("shows the empty state when nothing matches", async () => {
@@ -51,32 +51,39 @@ describe("browsing", () => {
         await closeImageLibrary();
         expect(getPreview().getByText("Snack")).toBeOnTheScreen();
     });
+
+    it("keeps the editor open when a double tap on Back reaches Cancel", async () => {
+        await openImageLibrary();
+        await pressButton("Back");
+        await pressButton("Cancel");
+        expect(screen.getByLabelText("Name")).toBeOnTheScreen();
+    });
 });
 
 describe("selecting an image", () => {
     it("saves the id of the bundled image", async () => {
         const services = await openNewCard();
-        await selectImage("Banana");
+        await selectImage("banana");
         expect((await saveCard(services)).visualPath).toBe("bundled:1F34C");
     });
 
     it("shows the filled-in name in its field", async () => {
         await openNewCard();
-        await selectImage("Banana");
+        await selectImage("banana");
         expect(screen.getByLabelText("Name")).toHaveDisplayValue("Banana");
     });
 
     it("fills in only the empty name", async () => {
         const services = await openNewCard();
         await typeText("Name", "Snack");
-        await selectImage("Banana");
+        await selectImage("banana");
         expect((await saveCard(services)).nameByLang).toEqual({ en: "Snack", ja: "バナナ" });
     });
 
     it("replaces the name that the previous image filled in", async () => {
         await openNewCard();
-        await selectImage("Dog");
-        await selectImage("Banana");
+        await selectImage("dog");
+        await selectImage("banana");
         expect(screen.getByLabelText("Name")).toHaveDisplayValue("Banana");
     });
 });

@@ -1,4 +1,3 @@
-import type { StaticScreenProps } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/button/Button";
@@ -12,7 +11,7 @@ import { useStores } from "@/hooks/useStores";
 import { listSilentCardIds } from "@/models/silentCards";
 import { RecordingQueue } from "./RecordingQueue";
 
-export function RecordVoicesScreen({ route }: StaticScreenProps<{ cardIds: string[] }>) {
+export function RecordVoicesScreen({ route }: { route: { params: { cardIds: string[] } } }) {
     const { t } = useTranslation();
     const { databaseStore } = useStores();
     const closeScreen = useCloseScreen();

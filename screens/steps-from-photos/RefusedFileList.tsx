@@ -9,14 +9,14 @@ export function RefusedFileList({ refusedFiles }: { refusedFiles: RefusedFile[] 
     if (refusedFiles.length === 0) return null;
 
     return (
-        <View role="alert" className="flex-row gap-3 rounded-group bg-surface p-3">
+        <View className="flex-row gap-3 rounded-group bg-surface p-3">
             <Icon name="alert-circle" color="danger" />
             <View className="flex-1 gap-2">
                 <AppText variant="headline" color="danger">
                     {t("stepsFromPhotos.refusedTitle")}
                 </AppText>
                 {refusedFiles.map(({ fileNumber, fileName, errorCode }, index) => (
-                    <View key={index} accessible>
+                    <View key={index} accessible role="alert">
                         <AppText variant="subhead">
                             {fileName ?? t("stepsFromPhotos.unnamedFile", { fileNumber })}
                         </AppText>

@@ -46,19 +46,19 @@ export function StepsFromPhotosScreen({ route }: { route: { params?: StepsFromPh
             <DraftHeader
                 title={t("stepsFromPhotos.title")}
                 hasChanges={hasSteps || stepImport.isBusy}
-                canSave={hasSteps && !stepImport.isBusy}
-                isSaving={isSubmitting}
+                canCancel={!isSubmitting}
+                canSave={hasSteps && !stepImport.isBusy && !isSubmitting}
                 onSave={saveManual}
             />
             {hasSteps ? (
-                <DraftScrollView isSaving={isSubmitting}>
+                <DraftScrollView isDisabled={isSubmitting}>
                     <RefusedFileList refusedFiles={stepImport.refusedFiles} />
                     <View className="rounded-group bg-surface p-3">
                         <FormTextField
                             control={form.control}
                             name="name"
                             label={t("stepsFromPhotos.stepSetName")}
-                            placeholder={t("stepsFromPhotos.defaultStepSetName")}
+                            placeholder={t("savedSteps.untitledName")}
                             maxLength={MAX_STEP_SET_NAME_LENGTH}
                             returnKeyType="next"
                             submitBehavior="submit"

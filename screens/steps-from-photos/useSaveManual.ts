@@ -20,7 +20,7 @@ export function useSaveManual(form: UseFormReturn<ManualFormValues>) {
         const contents = createStepContents(steps, cardLanguage, (stepNumber, language) =>
             t("stepsFromPhotos.defaultStepName", { stepNumber, lng: language }),
         );
-        const stepSetId = await saveManual(isBlank(name) ? t("stepsFromPhotos.defaultStepSetName") : name, contents);
+        const stepSetId = await saveManual(isBlank(name) ? t("savedSteps.untitledName") : name, contents);
         if (stepSetId === null) return;
 
         openStepSet(stepSetId);

@@ -1,0 +1,108 @@
+import { screen } from "@testing-library/react-native";
+import { PENDING_DRAFT_PATH } from "@/storage/draftFiles";
+import { createFakeServices } from "@/test/fakes/fakeServices";
+import { buildCard, buildDatabase, buildStepSet } from "@/test/helpers/builders";
+import { openNewCard, openStoredCard, pickFromAlbum, recordVoice, saveCard } from "@/test/helpers/cardEditor";
+import { pressButton, typeText } from "@/test/helpers/interactions";
+import { createPickedPhoto, deferNextCall, getDraftFileContents } from "@/test/helpers/pickedMedia";
+import { readStoredData, relaunchApp, renderApp } from "@/test/helpers/renderApp";
+import { openStepsFromPhotos, pickPhotos } from "@/test/helpers/stepsFromPhotos";
+
+/** Opens the camera, ends the app before the camera returns, and relaunches with the photo as the pending result. */
+async function relaunchDuringCapture(services, pendingMedia = [createPickedPhoto(services, "pending.jpg")]) {
+    deferNextCall(services.mediaPicker.captureWithCamera);
+    await pressButton("Camera");
+    await pressButton(/^Take (a photo|photos)$/);
+    services.mediaPicker.getPendingMedia.mockResolvedValueOnce(pendingMedia);
+    await relaunchApp(services);
+}
+
+async function openVoicedDraft() {
+    const services = await openNewCard();
+    await typeText("Name", "Apple");
+    await recordVoice();
+    return services;
+}
+
+describe("the card editor", () => {
+    it("reopens with the draft when the camera was cancelled", async () => {
+        const services = await openVoicedDraft();
+        await relaunchDuringCapture(services, []);
+        expect(screen.getByLabelText("Name")).toHaveDisplayValue("Apple");
+    });
+
+    it.each([
+        ["visualPath", "pending.jpg at 1600"],
+        ["voicePath", "recording"],
+    ])("saves the recovered %s", async (field, expectedContent) => {
+        const services = await openVoicedDraft();
+        await relaunchDuringCapture(services);
+        const card = await saveCard(services);
+        expect(services.fileStore.files.get(card[field])).toBe(expectedContent);
+    });
+
+    it("continues to edit the same card", async () => {
+        const services = await openStoredCard("Apple", { database: buildDatabase({ cards: [buildCard("Apple")] }) });
+        await relaunchDuringCapture(services);
+        expect((await saveCard(services)).id).toBe("Apple");
+    });
+
+    it("returns to the canvas with a card that was started there", async () => {
+        const services = await renderApp({ database: buildDatabase({ stepSets: [buildStepSet("Morning")] }) });
+        await pressButton(/^Steps/);
+        await pressButton("Edit steps");
+        await pressButton("New card");
+        await typeText("Name", "Apple");
+        await relaunchDuringCapture(services);
+        await pressButton("Save");
+        expect(screen.getByRole("button", { name: "Step 1: Apple" })).toBeOnTheScreen();
+    });
+
+    it("deletes the recovered files on Discard", async () => {
+        const services = await openVoicedDraft();
+        await relaunchDuringCapture(services);
+        await pressButton("Cancel");
+        await pressButton("Discard");
+        expect(getDraftFileContents(services)).toEqual([]);
+    });
+});
+
+describe("Steps from photos", () => {
+    it("adds the pending photo after the earlier ones", async () => {
+        const services = await openStepsFromPhotos();
+        await pickPhotos(services, 1);
+        await relaunchDuringCapture(services);
+        await pressButton("Save");
+        const { cards } = await readStoredData(services, "database");
+        expect(cards.map((card) => services.fileStore.files.get(card.visualPath))).toEqual([
+            "1.jpg at 1600",
+            "pending.jpg at 1600",
+        ]);
+    });
+
+    it("opens the recovered step set after Save", async () => {
+        const services = await openStepsFromPhotos();
+        await relaunchDuringCapture(services);
+        await pressButton("Save");
+        expect(screen.getByText("1 / 1")).toBeOnTheScreen();
+    });
+});
+
+describe("a launch starts on Top", () => {
+    it.each([
+        ["a pick that returned", pickFromAlbum],
+        ["an earlier recovery", relaunchDuringCapture],
+    ])("after %s", async (_event, openPicker) => {
+        const services = await openNewCard();
+        await openPicker(services);
+        await relaunchApp(services);
+        expect(screen.getByRole("button", { name: "Help" })).toBeOnTheScreen();
+    });
+
+    it.each(['{"type":"card","val', '{"type":"card","values":{}}'])("with the invalid draft %s", async (text) => {
+        const services = createFakeServices();
+        services.fileStore.files.set(PENDING_DRAFT_PATH, text);
+        await renderApp({ services });
+        expect(screen.getByRole("button", { name: "Help" })).toBeOnTheScreen();
+    });
+});
