@@ -35,7 +35,7 @@ export function AllDone({ rewardCardIds }: { rewardCardIds: string[] }) {
 
     if (isShort && hasRewards) {
         return (
-            <ScrollView contentContainerClassName="grow gap-2 px-4 pb-2">
+            <ScrollView contentContainerClassName="grow gap-2 px-4 py-2">
                 <View className="flex-row flex-wrap items-center justify-between">
                     {title}
                     {restartButton}

@@ -1,4 +1,4 @@
-import { useNavigation, useRoute, type RouteProp } from "@react-navigation/native";
+import { useRoute, type RouteProp } from "@react-navigation/native";
 import { StatusBar } from "expo-status-bar";
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Icon } from "@/components/icon/Icon";
 import { MeasuredView } from "@/components/layout/MeasuredView";
 import { AppText } from "@/components/text/AppText";
-import { useSinglePress } from "@/hooks/useSinglePress";
+import { useCloseScreen } from "@/hooks/useCloseScreen";
 import { useCard, useSetting } from "@/hooks/useStores";
 import { getCardName } from "@/models/card";
 import { CARD_FONT_FAMILY } from "@/theme/fonts";
@@ -16,13 +16,12 @@ import { MAX_CONTROL_FONT_SCALE } from "./stepMetrics";
 /** The close-up. The whole screen is its Close button. */
 export function CardViewerScreen() {
     const { t } = useTranslation();
-    const navigation = useNavigation();
     const { params } = useRoute<RouteProp<Pick<ReactNavigation.RootParamList, "CardViewer">>>();
     const insets = useSafeAreaInsets();
     const card = useCard(params.cardId);
     const cardLanguage = useSetting("cardLanguage");
     const textPosition = useSetting("textPosition");
-    const closeScreen = useSinglePress(() => navigation.goBack());
+    const closeScreen = useCloseScreen();
 
     const name = card && getCardName(card, cardLanguage);
     const caption = (
@@ -44,8 +43,8 @@ export function CardViewerScreen() {
             role="button"
             aria-label={t("common.close")}
             accessibilityHint={name}
-            onPress={() => closeScreen()}
-            onAccessibilityEscape={() => closeScreen()}
+            onPress={closeScreen}
+            onAccessibilityEscape={closeScreen}
             className="flex-1 bg-black"
             style={{
                 paddingTop: insets.top,

@@ -56,7 +56,7 @@ function RewardButton({ cardId, tileWidth, isChosen = false }: RewardButtonProps
     );
 }
 
-/** Offers the rewards. The chosen one is shown large, and the others stay beside it so that a slip can be corrected. */
+/** Offers the rewards. The chosen one is shown large, and the others stay beside it so that the choice can be changed. */
 export function Rewards({ cardIds }: { cardIds: string[] }) {
     const tileStyle = useTileStyle();
     const chosenCardId = useStepRun((state) => cardIds.find((cardId) => cardId === state.chosenRewardCardId));

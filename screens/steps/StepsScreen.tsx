@@ -6,8 +6,9 @@ import { IconButton } from "@/components/button/IconButton";
 import { EmptyState } from "@/components/layout/EmptyState";
 import { Screen } from "@/components/layout/Screen";
 import { ScreenHeader } from "@/components/layout/ScreenHeader";
-import { useSinglePress } from "@/hooks/useSinglePress";
+import { useCloseScreen } from "@/hooks/useCloseScreen";
 import { useOpenStepSet, useSetting } from "@/hooks/useStores";
+import { RecordVoicesOffer } from "@/screens/record-voices/RecordVoicesOffer";
 import { NoStepSets } from "@/screens/saved-steps/NoStepSets";
 import { SavedStepsBar } from "./SavedStepsBar";
 import { StepRunView } from "./StepRunView";
@@ -17,7 +18,7 @@ export function StepsScreen() {
     const navigation = useNavigation();
     const stepSet = useOpenStepSet();
     const isLocked = useSetting("stepsEditLock");
-    const openTop = useSinglePress(() => navigation.goBack());
+    const closeScreen = useCloseScreen();
 
     function openEditMode(): void {
         navigation.navigate("StepsEdit");
@@ -36,11 +37,12 @@ export function StepsScreen() {
         <Screen>
             <ScreenHeader
                 title={stepSet?.name ?? t("top.steps")}
-                left={<HeaderButton label={t("common.tabs.top")} icon="chevron-back" onPress={openTop} />}
+                left={<HeaderButton label={t("common.tabs.top")} icon="chevron-back" onPress={closeScreen} />}
                 right={
                     stepSet && !isLocked && <IconButton label={t("steps.edit")} icon="pencil" onPress={openEditMode} />
                 }
             />
+            <RecordVoicesOffer />
             {stepSet && stepSet.cardIds.length > 0 ? (
                 <StepRunView stepSet={stepSet} />
             ) : (
