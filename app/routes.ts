@@ -1,10 +1,11 @@
 import type { NavigatorScreenParams } from "@react-navigation/native";
+import type { RecordVoicesOfferParams } from "@/screens/record-voices/RecordVoicesOffer";
 import type { CardEditorParams } from "@/screens/card-editor/useCardForm";
 import type { StepsFromPhotosParams } from "@/screens/steps-from-photos/StepsFromPhotosScreen";
 
 export type TopStackParamList = {
     Top: undefined;
-    Steps: undefined;
+    Steps: RecordVoicesOfferParams;
     StepsEdit: undefined;
     SavedSteps: undefined;
     Templates: undefined;
