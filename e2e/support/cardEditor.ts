@@ -1,0 +1,36 @@
+import { expect, type Page } from "@playwright/test";
+import { chooseMediaFiles } from "./mediaFiles";
+import { tap } from "./touch";
+
+export function getButton(page: Page, name: string | RegExp) {
+    return page.getByRole("button", { name, exact: true });
+}
+
+/** Waits until the button is enabled, which after an import of several large photos can take a while. */
+export async function tapButton(page: Page, name: string | RegExp) {
+    await expect(getButton(page, name)).toBeEnabled({ timeout: 30_000 });
+    await tap(page, getButton(page, name));
+}
+
+export async function openNewCard(page: Page, name: string) {
+    await tap(page, page.getByLabel("Create a card").last());
+    await page.getByRole("textbox", { name: "Name", exact: true }).fill(name);
+}
+
+export async function pickFromAlbum(page: Page, ...fileNames: string[]) {
+    await chooseMediaFiles(page, getButton(page, "Album"), ...fileNames);
+}
+
+/** Records Chromium's fake microphone until the elapsed time shows at least `durationSeconds`. */
+export async function recordVoice(page: Page, durationSeconds = 1) {
+    async function readElapsedSeconds() {
+        const status = await page.getByText(/^Recording, /).innerText();
+        return Number(/0:(\d\d)/.exec(status)?.[1]);
+    }
+
+    await tapButton(page, "Record");
+    await expect
+        .poll(readElapsedSeconds, { intervals: [200], timeout: 20_000 })
+        .toBeGreaterThanOrEqual(durationSeconds);
+    await tapButton(page, "Stop");
+}
