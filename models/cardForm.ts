@@ -85,15 +85,16 @@ export function getCardFormValues(card: Card, pages: Page[], cardLanguage: Langu
     };
 }
 
-/** Also accepts values that fail the rules, for the preview. */
+/** The preview passes values that are not validated, so overlong text is truncated. */
 export function createCardContent(values: CardFormValues, cardLanguage: Language): CardContent {
     const { visual, visualSource, bgColor, voicePath, timerSeconds } = values;
     const nameByLang: CardContent["nameByLang"] = {};
     for (const language of LANGUAGES) {
-        if (!isBlank(values.nameByLang[language])) nameByLang[language] = values.nameByLang[language].trim();
+        const name = truncateName(values.nameByLang[language], MAX_CARD_NAME_LENGTH);
+        if (!isBlank(name)) nameByLang[language] = name;
     }
-    const displayedText = visualSource === "text" ? values.text.trim() : getCardName({ nameByLang }, cardLanguage);
-    const text = visual.visualType === "text" ? displayedText : null;
+    const displayedText = visualSource === "text" ? values.text : getCardName({ nameByLang }, cardLanguage);
+    const text = visual.visualType === "text" ? truncateName(displayedText, MAX_CARD_TEXT_LENGTH) : null;
     return { nameByLang, ...visual, text, bgColor, voicePath, timerSeconds };
 }
 

@@ -10,7 +10,12 @@ interface DraftScrollViewProps {
 export function DraftScrollView({ isDisabled, children }: DraftScrollViewProps) {
     return (
         <ScrollView contentContainerClassName="items-center p-4" keyboardShouldPersistTaps="handled">
-            <View className="w-full max-w-form gap-4" style={{ pointerEvents: isDisabled ? "none" : "auto" }}>
+            <View
+                // A change of `pointerEvents` would otherwise reparent the native inputs, which ends their focus.
+                collapsable={false}
+                className="w-full max-w-form gap-4"
+                style={{ pointerEvents: isDisabled ? "none" : "auto" }}
+            >
                 {children}
             </View>
         </ScrollView>

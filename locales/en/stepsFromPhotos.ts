@@ -13,6 +13,7 @@ export const stepsFromPhotos = {
     removeTitle: "Remove step {{stepNumber}}?",
     progress: "Adding {{fileNumber}} of {{fileCount}}…",
     cancelImport: "Stop adding",
-    refusedTitle: "Not added",
+    refusedTitle_one: "{{count}} file was not added",
+    refusedTitle_other: "{{count}} files were not added",
     unnamedFile: "File {{fileNumber}}",
 };

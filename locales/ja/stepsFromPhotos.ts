@@ -1,8 +1,8 @@
 import type { en } from "../en";
 
 export const stepsFromPhotos: typeof en.stepsFromPhotos = {
-    title: "写真からてじゅん",
-    emptyTitle: "写真1枚が1ステップになります",
+    title: "写真から作る",
+    emptyTitle: "1ステップに写真1枚",
     emptyMessage: "写真や動画を順番に{{maxStepCount}}個まで選ぶか、続けて撮影します。",
     takePhotos: "続けて写真を撮る",
     cameraMessage: "写真を撮るたびにカメラがまた開きます。撮り終えたらカメラを閉じてください。",
@@ -15,6 +15,7 @@ export const stepsFromPhotos: typeof en.stepsFromPhotos = {
     removeTitle: "ステップ{{stepNumber}}を外しますか？",
     progress: "追加中 {{fileNumber}} / {{fileCount}}",
     cancelImport: "中止",
-    refusedTitle: "追加できなかったファイル",
+    refusedTitle_one: "{{count}}件を追加できませんでした",
+    refusedTitle_other: "{{count}}件を追加できませんでした",
     unnamedFile: "{{fileNumber}}番目のファイル",
 };

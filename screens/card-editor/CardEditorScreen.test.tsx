@@ -12,7 +12,7 @@ import { pressHardwareBack, setWindowSize, TABLET_LANDSCAPE_SIZE } from "@/test/
 import { pressButton, pressControl, typeText } from "@/test/helpers/interactions";
 import { turnOnLock } from "@/test/helpers/locks";
 import { getDraftFileContents } from "@/test/helpers/pickedMedia";
-import { readStoredData } from "@/test/helpers/renderApp";
+import { readStoredData, renderApp } from "@/test/helpers/renderApp";
 
 const database = buildDatabase({
     cards: [buildCard("Milk"), buildVoicedCard("Apple", { timerSeconds: 60 })],
@@ -99,6 +99,16 @@ describe("Save", () => {
         expect(screen.getByRole("button", { name: "Pear" })).toBeOnTheScreen();
     });
 
+    it("returns to the canvas with a card that was started there", async () => {
+        await renderApp({ database });
+        await pressButton(/^Steps/);
+        await pressButton("Edit steps");
+        await pressButton("New card");
+        await typeText("Name", "Pear");
+        await pressButton("Save");
+        expect(screen.getByRole("button", { name: "Step 2: Pear" })).toBeOnTheScreen();
+    });
+
     it("creates one card on a double tap", async () => {
         const services = await openNewCard();
         await typeText("Name", "Apple");
@@ -156,6 +166,17 @@ describe.each([
 });
 
 describe("the unsaved-changes question", () => {
+    it.each([
+        ["visual", (services) => pickFromAlbum(services)],
+        ["voice", () => pressButton("Delete voice")],
+        ["pages", () => pressControl("checkbox", "My cards")],
+    ])("is asked after a change to the %s", async (_field, changeField) => {
+        const services = await openStoredCard("Apple", { database });
+        await changeField(services);
+        await pressButton("Cancel");
+        expect(screen.getByText("Discard changes?")).toBeOnTheScreen();
+    });
+
     it("keeps the draft on Keep editing", async () => {
         await openNewCard();
         await typeText("Name", "Apple");

@@ -4,12 +4,14 @@ import { ActivityIndicator, View } from "react-native";
 import { CardTile } from "@/components/card/CardTile";
 import { Icon } from "@/components/icon/Icon";
 import { AppText } from "@/components/text/AppText";
+import { useIsWideLayout } from "@/hooks/useIsWideLayout";
 import { useSetting } from "@/hooks/useStores";
 import { createCardContent, type CardFormValues } from "@/models/cardForm";
 import { colors } from "@/theme/colors";
 import type { CardFormControl } from "./useCardForm";
 
 const PREVIEW_WIDTH = 168;
+const WIDE_PREVIEW_WIDTH = 216;
 
 interface CardPreviewProps {
     control: CardFormControl;
@@ -18,6 +20,7 @@ interface CardPreviewProps {
 
 export function CardPreview({ control, isImporting }: CardPreviewProps) {
     const { t } = useTranslation();
+    const isWideLayout = useIsWideLayout();
     const cardLanguage = useSetting("cardLanguage");
     const card = useWatch({ control, compute: (values: CardFormValues) => createCardContent(values, cardLanguage) });
 
@@ -29,7 +32,7 @@ export function CardPreview({ control, isImporting }: CardPreviewProps) {
                 aria-label={t(isImporting ? "cardEditor.importing" : "cardEditor.preview")}
                 aria-busy={isImporting}
             >
-                <CardTile card={card} width={PREVIEW_WIDTH} />
+                <CardTile card={card} width={isWideLayout ? WIDE_PREVIEW_WIDTH : PREVIEW_WIDTH} />
                 {card.text === "" && (
                     <View className="absolute inset-0 items-center justify-center">
                         <Icon name="image-outline" size={64} color="disabled" />

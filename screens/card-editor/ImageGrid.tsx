@@ -25,7 +25,7 @@ const ImageCell = memo(function ImageCell({ image, onSelect }: ImageCellProps) {
             role="button"
             aria-label={name}
             onPress={() => onSelect(image)}
-            className="m-1 grow items-center gap-1 rounded-card bg-surface p-2 active:opacity-60"
+            className="m-1 grow items-center gap-1 rounded-card bg-surface px-1 py-2 active:opacity-60"
         >
             <Image
                 source={getBundledImageSource(image.id, "thumbnail")}

@@ -19,11 +19,11 @@ export function CurrentCard({ card, cardNumber, cardCount }: CurrentCardProps) {
     const cardLanguage = useSetting("cardLanguage");
 
     return (
-        <View className="min-h-60 flex-1 gap-2 rounded-group bg-surface p-4">
+        <View className="grow gap-2 rounded-group bg-surface p-4">
             <AppText variant="subhead" color="secondaryText" className="text-center">
                 {t("recordVoices.progress", { cardNumber, cardCount })}
             </AppText>
-            <MeasuredView>
+            <MeasuredView className="min-h-24 grow">
                 {({ width, height }) => (
                     <View className="absolute inset-0 items-center justify-center">
                         <CardVisual card={card} size={Math.min(width, height)} />

@@ -36,9 +36,11 @@ export function RecordingQueue({ cardIds, onFinish }: RecordingQueueProps) {
     return (
         <ScrollView contentContainerClassName="grow items-center p-4">
             <View className={`w-full grow gap-3 ${isLandscape ? "flex-row" : "max-w-form"}`}>
-                {card && (
-                    <CurrentCard card={card} cardNumber={cardIds.indexOf(card.id) + 1} cardCount={cardIds.length} />
-                )}
+                <View className={isLandscape ? "flex-1" : "grow"}>
+                    {card && (
+                        <CurrentCard card={card} cardNumber={cardIds.indexOf(card.id) + 1} cardCount={cardIds.length} />
+                    )}
+                </View>
                 <View className={`justify-center gap-3 ${isLandscape ? "flex-1" : ""}`}>
                     <View className="items-center gap-2 rounded-group bg-surface py-3">
                         {recorder.status === "recording" ? (

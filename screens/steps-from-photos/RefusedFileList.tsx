@@ -1,22 +1,34 @@
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { ScrollView, View } from "react-native";
+import { IconButton } from "@/components/button/IconButton";
 import { Icon } from "@/components/icon/Icon";
 import { AppText } from "@/components/text/AppText";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import type { RefusedFile } from "./useStepImport";
 
-export function RefusedFileList({ refusedFiles }: { refusedFiles: RefusedFile[] }) {
+interface RefusedFileListProps {
+    refusedFiles: RefusedFile[];
+    onClose: () => void;
+}
+
+/** Stays below the review list, where it is visible at any scroll offset. */
+export function RefusedFileList({ refusedFiles, onClose }: RefusedFileListProps) {
     const { t } = useTranslation();
-    if (refusedFiles.length === 0) return null;
+    const title = t("stepsFromPhotos.refusedTitle", { count: refusedFiles.length });
+    useAnnouncement(title);
 
     return (
-        <View className="flex-row gap-3 rounded-group bg-surface p-3">
-            <Icon name="alert-circle" color="danger" />
-            <View className="flex-1 gap-2">
-                <AppText variant="headline" color="danger">
-                    {t("stepsFromPhotos.refusedTitle")}
-                </AppText>
+        <View className="max-h-[40%] items-center border-t border-separator bg-surface">
+            <ScrollView className="w-full max-w-form" contentContainerClassName="pb-2 pl-4 pr-1">
+                <View className="flex-row items-center gap-2">
+                    <Icon name="alert-circle" color="danger" />
+                    <AppText role="heading" variant="headline" color="danger" className="flex-1">
+                        {title}
+                    </AppText>
+                    <IconButton label={t("common.close")} icon="close" color="secondaryText" onPress={onClose} />
+                </View>
                 {refusedFiles.map(({ fileNumber, fileName, errorCode }, index) => (
-                    <View key={index} accessible role="alert">
+                    <View key={index} accessible role="alert" className="pb-2 pl-8 pr-3">
                         <AppText variant="subhead">
                             {fileName ?? t("stepsFromPhotos.unnamedFile", { fileNumber })}
                         </AppText>
@@ -25,7 +37,7 @@ export function RefusedFileList({ refusedFiles }: { refusedFiles: RefusedFile[] 
                         </AppText>
                     </View>
                 ))}
-            </View>
+            </ScrollView>
         </View>
     );
 }

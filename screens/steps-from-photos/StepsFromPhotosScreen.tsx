@@ -52,7 +52,6 @@ export function StepsFromPhotosScreen({ route }: { route: { params?: StepsFromPh
             />
             {hasSteps ? (
                 <DraftScrollView isDisabled={isSubmitting}>
-                    <RefusedFileList refusedFiles={stepImport.refusedFiles} />
                     <View className="rounded-group bg-surface p-3">
                         <FormTextField
                             control={form.control}
@@ -75,8 +74,10 @@ export function StepsFromPhotosScreen({ route }: { route: { params?: StepsFromPh
                     message={t("stepsFromPhotos.emptyMessage", { maxStepCount: MAX_STEP_COUNT })}
                 >
                     <ImportControls stepImport={stepImport} />
-                    <RefusedFileList refusedFiles={stepImport.refusedFiles} />
                 </EmptyState>
+            )}
+            {stepImport.refusedFiles.length > 0 && (
+                <RefusedFileList refusedFiles={stepImport.refusedFiles} onClose={stepImport.clearRefusedFiles} />
             )}
             {stepImport.isBusy && (
                 <ImportProgressBar progress={stepImport.progress} onCancel={stepImport.cancelImport} />

@@ -8,7 +8,7 @@ import type { MediaVisual } from "@/models/card";
 import type { ManualFormValues } from "@/models/manualForm";
 import { UserError, type UserErrorCode } from "@/models/userError";
 import { getVisualPaths } from "@/models/visual";
-import { logRejection } from "@/services/logger";
+import { logFailure, logRejection } from "@/services/logger";
 import type { PickedMedia } from "@/services/types";
 
 /** iOS returns a photo while the camera is still closing, and cannot present another until it has closed. */
@@ -52,7 +52,7 @@ export function useStepImport({ isRecovered, getValues, onVisualImported }: Step
             registerDraftFiles(getVisualPaths(visual));
             onVisualImported(visual);
         } catch (error) {
-            reportError(error);
+            logFailure("importVisual", error);
             const errorCode = error instanceof UserError ? error.code : "unreadableMedia";
             setRefusedFiles((files) => [...files, { fileNumber, fileName: media.fileName, errorCode }]);
         }
@@ -109,6 +109,7 @@ export function useStepImport({ isRecovered, getValues, onVisualImported }: Step
         progress,
         refusedFiles,
         cancelImport,
+        clearRefusedFiles: () => setRefusedFiles([]),
         pickFromAlbum: () => runImport(() => pickAndImport((picker) => picker.pickFromAlbum(getRemainingCapacity()))),
         capturePhotos: () => runImport(capturePhotos),
         captureMovie: () => runImport(() => pickAndImport((picker) => picker.captureWithCamera("movie"))),
