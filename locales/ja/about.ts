@@ -1,7 +1,7 @@
 import type { en } from "../en";
 
 export const about: typeof en.about = {
-    title: "このアプリについて",
+    title: "アプリ情報",
     version: "バージョン {{version}}",
     privacy: "プライバシー",
     noCollectionTitle: "データは端末の外に出ません",

@@ -2,7 +2,7 @@ import type { en } from "../en";
 
 export const passcode: typeof en.passcode = {
     title: "パスコード",
-    enterTitle: "パスコードを いれてください",
+    enterTitle: "パスコードを入力",
     settingsMessage: "せっていは ロックされています。",
     helpMessage: "ヘルプは ブラウザで ひらきます。",
     wrong: "パスコードが ちがいます",

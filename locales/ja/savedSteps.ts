@@ -1,12 +1,12 @@
 import type { en } from "../en";
 
 export const savedSteps: typeof en.savedSteps = {
-    title: "ほぞんした てじゅん",
+    title: "てじゅんリスト",
     new: "新規作成",
     untitledName: "あたらしい てじゅん",
-    readyMade: "すぐ使えるてじゅん",
+    readyMade: "テンプレート",
     emptyTitle: "てじゅんが ありません",
-    emptyMessage: "すぐ使えるてじゅんを選ぶか、新しく作りましょう。",
+    emptyMessage: "テンプレートを選ぶと、すぐ使えます。",
     emptyLockedMessage: "ロックを はずすと てじゅんを つくれます。",
     fromPhotos: "写真からてじゅんを作る",
     moreActions: "{{name}}のメニュー",

@@ -40,7 +40,7 @@ export const settings: typeof en.settings = {
     },
     reset: {
         label: "データベースを初期化",
-        firstTitle: "データベースを初期化しますか？",
+        firstTitle: "初期化しますか？",
         firstMessage:
             "作成したカード、写真、動画、音声、ページ、てじゅんを削除し、最初のカードに戻します。設定とロックは残ります。",
         firstConfirm: "続ける",

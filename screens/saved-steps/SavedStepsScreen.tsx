@@ -22,10 +22,17 @@ export function SavedStepsScreen() {
     const cardEditLock = useSetting("cardEditLock");
     const isWideLayout = useIsWideLayout();
 
-    // The empty state has its own New and Ready-made steps buttons.
+    // The empty state has its own buttons.
     const showsAddButtons = hasStepSets && !stepsEditLock;
-    const showsPhotosButton = !stepsEditLock && !cardEditLock;
-    const buttonClass = isWideLayout ? "flex-1" : "";
+    const photosButton = !cardEditLock && (
+        <Button
+            label={t("savedSteps.fromPhotos")}
+            icon="camera-outline"
+            variant="tinted"
+            className="shrink grow"
+            onPress={() => navigation.navigate("StepsFromPhotos")}
+        />
+    );
 
     return (
         <Screen background="surface">
@@ -37,30 +44,22 @@ export function SavedStepsScreen() {
                 }
             />
             <View className="w-full max-w-form flex-1 self-center">
-                {hasStepSets ? <StepSetList /> : <NoStepSets />}
-                {(showsAddButtons || showsPhotosButton) && (
-                    <View className={`gap-3 px-4 py-3 ${isWideLayout ? "flex-row" : ""}`}>
-                        {showsAddButtons && (
-                            <Button
-                                label={t("savedSteps.readyMade")}
-                                icon="sparkles-outline"
-                                variant="tinted"
-                                className={buttonClass}
-                                onPress={() => navigation.navigate("Templates")}
-                            />
-                        )}
-                        {showsPhotosButton && (
-                            <Button
-                                label={t("savedSteps.fromPhotos")}
-                                icon="camera-outline"
-                                variant="tinted"
-                                className={buttonClass}
-                                onPress={() => navigation.navigate("StepsFromPhotos")}
-                            />
-                        )}
-                    </View>
-                )}
+                {hasStepSets ? <StepSetList /> : <NoStepSets>{photosButton}</NoStepSets>}
             </View>
+            {showsAddButtons && (
+                <View className="items-center border-t border-separator">
+                    <View className={`w-full max-w-form gap-3 px-4 py-3 ${isWideLayout ? "flex-row" : ""}`}>
+                        <Button
+                            label={t("savedSteps.readyMade")}
+                            icon="sparkles-outline"
+                            variant="tinted"
+                            className="shrink grow"
+                            onPress={() => navigation.navigate("Templates")}
+                        />
+                        {photosButton}
+                    </View>
+                </View>
+            )}
         </Screen>
     );
 }

@@ -10,19 +10,13 @@ import { ListHint } from "@/components/list/ListHint";
 import { ListRow } from "@/components/list/ListRow";
 import { AppText } from "@/components/text/AppText";
 import { MAX_REWARD_COUNT } from "@/constants/limits";
+import { useCardName } from "@/hooks/useCardName";
 import { useSinglePress } from "@/hooks/useSinglePress";
-import { useActions, useCard, useSetting } from "@/hooks/useStores";
-import { getCardName } from "@/models/card";
+import { useActions } from "@/hooks/useStores";
 import { getCoverCardId, type StepSet } from "@/models/stepSet";
 import { useStepSet } from "./useStepSet";
 
 const THUMBNAIL_SIZE = 64;
-
-function useCardName(cardId: string | null): string | undefined {
-    const card = useCard(cardId);
-    const cardLanguage = useSetting("cardLanguage");
-    return card && getCardName(card, cardLanguage);
-}
 
 function CoverGroup({ stepSet }: { stepSet: StepSet }) {
     const { t } = useTranslation();

@@ -8,8 +8,8 @@ import { useCard, useSetting } from "@/hooks/useStores";
 import { createSeedCard } from "@/models/seed";
 import { getStarterCard } from "@/models/stepSetTemplate";
 
-const COVER_SIZE = 64;
-const STEP_PICTURE_SIZE = 48;
+const COVER_SIZE = 72;
+const STEP_PICTURE_SIZE = 44;
 
 /** Shows the card that the template will use: the stored one, or the original when that was deleted. */
 function StarterPicture({ starterId, size }: { starterId: string; size: number }) {
@@ -17,7 +17,7 @@ function StarterPicture({ starterId, size }: { starterId: string; size: number }
     const storedCard = useCard(starterCard.cardId);
 
     return (
-        <View className="rounded-card bg-background p-1">
+        <View className="rounded-card border border-separator p-1">
             <CardVisual card={storedCard ?? createSeedCard(starterCard, "")} size={size} />
         </View>
     );
@@ -32,24 +32,20 @@ export function TemplateButton({ template, onPress }: TemplateButtonProps) {
     const { t } = useTranslation();
     const cardLanguage = useSetting("cardLanguage");
     const name = template.nameByLang[cardLanguage];
-    const cardCountText = t("common.cardCount", { count: template.starterIds.length });
 
     return (
         <Pressable
             role="button"
             aria-label={name}
-            accessibilityHint={cardCountText}
+            accessibilityHint={t("common.cardCount", { count: template.starterIds.length })}
             onPress={() => onPress(template)}
             className="gap-3 rounded-group bg-surface p-4 active:opacity-60"
         >
             <View className="flex-row items-center gap-3">
                 <StarterPicture starterId={template.coverStarterId} size={COVER_SIZE} />
-                <View className="flex-1">
-                    <AppText variant="title3">{name}</AppText>
-                    <AppText variant="subhead" color="secondaryText">
-                        {cardCountText}
-                    </AppText>
-                </View>
+                <AppText variant="title3" className="flex-1">
+                    {name}
+                </AppText>
                 <Icon name="add-circle" size={32} />
             </View>
             <View className="flex-row flex-wrap gap-1">

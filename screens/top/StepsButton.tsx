@@ -18,6 +18,7 @@ interface StepsButtonProps {
 export function StepsButton({ width, onPress }: StepsButtonProps) {
     const { t } = useTranslation();
     const stepSet = useOpenStepSet();
+    const subtitle = stepSet?.name ?? t("top.stepsHint");
     const previewCardIds = stepSet?.cardIds.slice(0, PREVIEW_CARD_COUNT) ?? [];
     const previewSize = Math.floor((width - 2 * HORIZONTAL_PADDING + PREVIEW_GAP) / PREVIEW_CARD_COUNT - PREVIEW_GAP);
 
@@ -25,10 +26,10 @@ export function StepsButton({ width, onPress }: StepsButtonProps) {
         <Pressable
             role="button"
             aria-label={t("top.steps")}
-            accessibilityHint={stepSet?.name}
+            accessibilityHint={subtitle}
             onPress={onPress}
             className="grow justify-center gap-5 rounded-sheet bg-accent py-5 active:opacity-80"
-            style={{ width, paddingHorizontal: HORIZONTAL_PADDING }}
+            style={{ width, maxWidth: width, paddingHorizontal: HORIZONTAL_PADDING }}
         >
             <View className="flex-row items-center gap-4">
                 <Icon name="footsteps" size={52} color="white" />
@@ -36,7 +37,7 @@ export function StepsButton({ width, onPress }: StepsButtonProps) {
                     <AppText variant="largeTitle" color="white">
                         {t("top.steps")}
                     </AppText>
-                    <AppText color="white">{stepSet?.name ?? t("top.stepsHint")}</AppText>
+                    <AppText color="white">{subtitle}</AppText>
                 </View>
             </View>
             {previewCardIds.length > 0 && (
