@@ -2,7 +2,14 @@ import { screen } from "@testing-library/react-native";
 import { openTab, pressButton } from "@/test/helpers/interactions";
 import { LOCKED_SETTINGS, PASSCODE } from "@/test/helpers/passcode";
 import { readStoredData } from "@/test/helpers/renderApp";
-import { enterPasscode, isSettingsListShown, openSettings, reopenSettings, setSwitch } from "@/test/helpers/settings";
+import {
+    enterPasscode,
+    isSettingsListShown,
+    isSwitchOn,
+    openSettings,
+    reopenSettings,
+    setSwitch,
+} from "@/test/helpers/settings";
 
 const ALL_LOCKS_ON = { cardEditLock: true, stepsEditLock: true, settingsLock: true };
 const ALL_LOCKS_OFF = { cardEditLock: false, stepsEditLock: false, settingsLock: false };
@@ -31,7 +38,7 @@ describe("turning on Lock Settings", () => {
 
     it("returns to Settings with the lock on when both entries match", async () => {
         await enterPasscodeTwice(PASSCODE);
-        expect(screen.getByRole("switch", { name: "Lock Settings" })).toBeChecked();
+        expect(isSwitchOn("Lock Settings")).toBe(true);
     });
 
     it("starts again when the entries differ", async () => {

@@ -2,7 +2,7 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import { version } from "@/package.json";
 import { openTab, pressButton } from "@/test/helpers/interactions";
 import { readStoredData, relaunchApp } from "@/test/helpers/renderApp";
-import { chooseSetting, isSettingsListShown, openSettings, setSwitch } from "@/test/helpers/settings";
+import { chooseSetting, isSettingsListShown, isSwitchOn, openSettings, setSwitch } from "@/test/helpers/settings";
 
 describe("switches", () => {
     it.each([
@@ -18,7 +18,7 @@ describe("switches", () => {
     it("toggles on a tap on the label", async () => {
         await openSettings();
         fireEvent.press(screen.getByText("Sound", { includeHiddenElements: true }));
-        expect(screen.getByRole("switch", { name: "Sound" })).not.toBeChecked();
+        expect(isSwitchOn("Sound")).toBe(false);
     });
 });
 

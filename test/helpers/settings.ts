@@ -1,4 +1,5 @@
 import { fireEvent, screen } from "@testing-library/react-native";
+import { Platform } from "react-native";
 import { openTab, pressButton, pressControl } from "./interactions";
 import { advanceTime, renderApp } from "./renderApp";
 
@@ -15,8 +16,18 @@ export async function reopenSettings() {
     await openTab("Settings");
 }
 
+/** Testing Library's role queries and `toBeChecked` do not recognize Android's native switch. */
+function getSwitch(name) {
+    return screen.getByLabelText(name);
+}
+
+export function isSwitchOn(name) {
+    const { props } = getSwitch(name);
+    return Platform.OS === "android" ? props.on : props.value;
+}
+
 export async function setSwitch(name, isOn) {
-    fireEvent(screen.getByRole("switch", { name }), "valueChange", isOn);
+    fireEvent(getSwitch(name), "valueChange", isOn);
     await advanceTime(0);
 }
 
@@ -41,5 +52,5 @@ export async function confirmReset() {
 }
 
 export function isSettingsListShown() {
-    return screen.queryByRole("switch", { name: "Sound" }) !== null;
+    return screen.queryByLabelText("Sound") !== null;
 }
