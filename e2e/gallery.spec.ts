@@ -100,6 +100,14 @@ test("a vertical swipe on a card scrolls", async ({ page }) => {
     await expect(getCard(page, "Card 1")).not.toBeInViewport();
 });
 
+test("a double tap far down a page of 2,000 cards opens that card", async ({ page }) => {
+    await openGallery(page, { cardCount: 2000 });
+    const { height: rowHeight } = await getCard(page, "Card 1").boundingBox();
+    await page.getByTestId("card-grid").evaluate((grid, offset) => (grid.scrollTop = offset), 600 * rowHeight);
+    await doubleTap(page, getCard(page, "Card 1805"));
+    await expect(page.getByRole("textbox", { name: "Name", exact: true })).toHaveValue("Card 1805");
+});
+
 test("a card that rests above the pads scrolls to the end of the page", async ({ page }) => {
     await openGallery(page, { cardCount: 45 });
     const touchscreen = await startLongPress(page, getCard(page, "Card 1"));

@@ -5,7 +5,7 @@ import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { findCellIndex, type Point } from "@/components/drag/geometry";
 import type { ScrollControl } from "@/components/drag/scrollControl";
 import { CardGridCell, type CardCallbacks } from "./CardGridCell";
-import { getCellGrid, getGridLayout, GRID_PADDING } from "./gridLayout";
+import { getCellGrid, getGridLayout, GRID_PADDING, type GridLayout } from "./gridLayout";
 import { useListScroll } from "./useListScroll";
 import { useTileStyle } from "./useTileStyle";
 
@@ -27,7 +27,7 @@ interface CardGridProps extends CardCallbacks {
     onCardDoubleTap?: (cardId: string) => void;
 }
 
-export function CardGrid({
+function LaidOutCardGrid({
     gridKey,
     cardIds,
     width,
@@ -38,13 +38,10 @@ export function CardGrid({
     onCardPress,
     onCardDoubleTap,
     getAccessibilityActions,
-}: CardGridProps) {
-    const layout = getGridLayout(width, columnCount, useTileStyle());
-    const { tileWidth } = layout;
-    const { listRef, handleScroll, getScrollOffset } = useListScroll<string>(
-        scrollControl,
-        draggedCardId !== undefined,
-    );
+    layout,
+}: CardGridProps & { layout: GridLayout }) {
+    const { tileWidth, cellHeight } = layout;
+    const { listRef, handleScroll, getScrollOffset } = useListScroll<string>(scrollControl);
 
     function handleDoubleTap(point: Point): void {
         const grid = getCellGrid(layout, { x: 0, y: 0, width, height: Infinity }, cardIds.length);
@@ -68,12 +65,13 @@ export function CardGrid({
                 cardId={cardId}
                 tileKey={`${gridKey}/${cardId}`}
                 tileWidth={tileWidth}
+                height={cellHeight}
                 isDimmed={cardId === draggedCardId}
                 onCardPress={onCardPress}
                 getAccessibilityActions={getAccessibilityActions}
             />
         ),
-        [gridKey, tileWidth, draggedCardId, onCardPress, getAccessibilityActions],
+        [gridKey, tileWidth, cellHeight, draggedCardId, onCardPress, getAccessibilityActions],
     );
 
     return (
@@ -95,4 +93,10 @@ export function CardGrid({
             </View>
         </GestureDetector>
     );
+}
+
+export function CardGrid(props: CardGridProps) {
+    const layout = getGridLayout(props.width, props.columnCount, useTileStyle());
+    // A FlashList keeps the old height of rows that are out of view, so a new row height needs a new list.
+    return <LaidOutCardGrid key={`${layout.columnCount}/${layout.cellHeight}`} {...props} layout={layout} />;
 }

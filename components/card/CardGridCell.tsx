@@ -15,6 +15,7 @@ interface CardGridCellProps extends CardCallbacks {
     cardId: string;
     tileKey: string;
     tileWidth: number;
+    height: number;
     isDimmed: boolean;
 }
 
@@ -22,6 +23,7 @@ export const CardGridCell = memo(function CardGridCell({
     cardId,
     tileKey,
     tileWidth,
+    height,
     isDimmed,
     onCardPress,
     getAccessibilityActions,
@@ -37,7 +39,8 @@ export const CardGridCell = memo(function CardGridCell({
             aria-label={getCardName(card, cardLanguage)}
             {...(getAccessibilityActions && getAccessibilityActionProps(getAccessibilityActions(card)))}
             onPress={() => onCardPress(card, tileKey)}
-            className={`items-center py-1 active:opacity-60 ${isDimmed ? "opacity-30" : ""}`}
+            className={`items-center justify-center active:opacity-60 ${isDimmed ? "opacity-30" : ""}`}
+            style={{ height }}
         >
             <CardTile card={card} width={tileWidth} tileKey={tileKey} />
         </Pressable>

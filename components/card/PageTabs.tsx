@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { ScrollView, useWindowDimensions, View, type NativeScrollEvent, type NativeSyntheticEvent } from "react-native";
 import Animated, { useAnimatedStyle, useReducedMotion, withTiming } from "react-native-reanimated";
 import type { Rect } from "@/components/drag/geometry";
-import type { ScrollControl } from "@/components/drag/scrollControl";
+import { recordScrollOffset, type ScrollControl } from "@/components/drag/scrollControl";
 import type { Page } from "@/models/page";
 import { colors } from "@/theme/colors";
 import { ANIMATION_DURATION_MS } from "@/theme/metrics";
@@ -52,7 +52,7 @@ export function getStripWidth(tabRects: Rect[]): number {
 /** What a screen passes to make the tabs drop targets. */
 interface TabDropProps {
     scrollControl: ScrollControl;
-    /** Non-null during a drag. It is drawn behind the tabs and scrolls with them. */
+    /** Drawn behind the tabs and scrolls with them. */
     highlight: ReactNode;
     /** The rectangles are relative to the scrolled content. */
     onTabRectsChange: (tabRects: Rect[]) => void;
@@ -91,7 +91,7 @@ export function PageTabs({ pages, selectedIndex, drop, onPageSelect }: PageTabsP
     }, []);
 
     function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
-        if (drop?.highlight === null) drop.scrollControl.offset.set(nativeEvent.contentOffset.x);
+        if (drop) recordScrollOffset(drop.scrollControl, nativeEvent.contentOffset.x);
     }
 
     return (

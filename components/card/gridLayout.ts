@@ -1,3 +1,4 @@
+import { PixelRatio } from "react-native";
 import type { CellGrid, Rect } from "@/components/drag/geometry";
 import { getTileMetrics, type TileStyle } from "./tileMetrics";
 
@@ -15,7 +16,9 @@ export interface GridLayout {
 export function getGridLayout(gridWidth: number, columnCount: number, tileStyle: TileStyle): GridLayout {
     const cellWidth = (gridWidth - 2 * GRID_PADDING) / columnCount;
     const tileWidth = Math.floor(cellWidth - GRID_GAP);
-    return { columnCount, tileWidth, cellWidth, cellHeight: getTileMetrics(tileWidth, tileStyle).height + GRID_GAP };
+    // The list rounds each row to whole pixels. Over hundreds of rows, an unrounded height would locate the wrong card.
+    const cellHeight = PixelRatio.roundToNearestPixel(getTileMetrics(tileWidth, tileStyle).height + GRID_GAP);
+    return { columnCount, tileWidth, cellWidth, cellHeight };
 }
 
 /** Returns the drag geometry of a grid that fills `rect`. */

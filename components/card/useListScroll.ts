@@ -1,10 +1,10 @@
 import type { FlashListRef } from "@shopify/flash-list";
 import { useEffect, useRef } from "react";
 import type { NativeScrollEvent, NativeSyntheticEvent } from "react-native";
-import type { ScrollControl } from "@/components/drag/scrollControl";
+import { recordScrollOffset, type ScrollControl } from "@/components/drag/scrollControl";
 
 /** Tracks a FlashList's offset and connects the list to `control`, which may pass from one mounted list to another. */
-export function useListScroll<Item>(control: ScrollControl | undefined, isDragging: boolean) {
+export function useListScroll<Item>(control: ScrollControl | undefined) {
     const listRef = useRef<FlashListRef<Item>>(null);
     const offsetRef = useRef(0);
 
@@ -16,7 +16,7 @@ export function useListScroll<Item>(control: ScrollControl | undefined, isDraggi
     function handleScroll({ nativeEvent: { contentOffset } }: NativeSyntheticEvent<NativeScrollEvent>): void {
         // A list scrolls along one axis, so the other term is 0.
         offsetRef.current = contentOffset.x + contentOffset.y;
-        if (!isDragging) control?.offset.set(offsetRef.current);
+        if (control) recordScrollOffset(control, offsetRef.current);
     }
 
     return { listRef, handleScroll, getScrollOffset: () => offsetRef.current };

@@ -3,7 +3,7 @@ import { ScrollView, View, type NativeScrollEvent, type NativeSyntheticEvent } f
 import Animated, { useAnimatedStyle, withTiming, type SharedValue } from "react-native-reanimated";
 import { ANIMATION_DURATION_MS } from "@/theme/metrics";
 import { clampNumber, getContentHeight, getShiftedIndex, type CellGrid } from "./geometry";
-import type { ScrollControl } from "./scrollControl";
+import { recordScrollOffset, type ScrollControl } from "./scrollControl";
 
 export interface RowDrag {
     /** `items.length` for an item that comes from outside the list. */
@@ -77,7 +77,7 @@ interface SortableRowsProps<Item> extends RowSource<Item> {
  */
 export function SortableRows<Item>(props: SortableRowsProps<Item>) {
     const { items, getKey, renderRow, grid, scrollControl, drag, children } = props;
-    const { scrollRef, offset } = scrollControl;
+    const { scrollRef } = scrollControl;
     const visibleRowCount = Math.ceil(grid.rect.height / grid.cellHeight);
     // The first visible row, updated once per half viewport.
     const [anchorIndex, setAnchorIndex] = useState(0);
@@ -85,7 +85,7 @@ export function SortableRows<Item>(props: SortableRowsProps<Item>) {
     const firstIndex = clampNumber(anchorIndex - visibleRowCount, 0, items.length - mountedRowCount);
 
     function handleScroll({ nativeEvent: { contentOffset } }: NativeSyntheticEvent<NativeScrollEvent>): void {
-        if (drag === null) offset.set(contentOffset.y);
+        recordScrollOffset(scrollControl, contentOffset.y);
         const firstVisibleIndex = Math.floor(contentOffset.y / grid.cellHeight);
         if (Math.abs(firstVisibleIndex - anchorIndex) >= visibleRowCount / 2) setAnchorIndex(firstVisibleIndex);
     }

@@ -1,21 +1,32 @@
 import { useMemo } from "react";
 import type { ScrollView } from "react-native";
 import { scrollTo, useAnimatedRef, useSharedValue, type AnimatedRef, type SharedValue } from "react-native-reanimated";
+import { scheduleOnUI } from "react-native-worklets";
 import { clampNumber, getAutoScrollVelocity, type Point, type Rect } from "./geometry";
 
-/**
- * Gives the UI thread a scroll view and its offset. The view's owner copies scroll events to `offset`, except during a
- * drag: auto-scroll sets it then, and the events, which arrive later, would set it back.
- */
+/** How long a scroll event may take to pass through the JS thread. */
+const SCROLL_EVENT_DELAY_MS = 100;
+
+/** Gives the UI thread a scroll view and its offset. The view's owner passes scroll events to `recordScrollOffset`. */
 export interface ScrollControl {
     scrollRef: AnimatedRef<ScrollView>;
     offset: SharedValue<number>;
+    lastAutoScrollTimeMs: SharedValue<number>;
 }
 
 export function useScrollControl(): ScrollControl {
     const scrollRef = useAnimatedRef<ScrollView>();
     const offset = useSharedValue(0);
-    return useMemo(() => ({ scrollRef, offset }), [scrollRef, offset]);
+    const lastAutoScrollTimeMs = useSharedValue(-Infinity);
+    return useMemo(() => ({ scrollRef, offset, lastAutoScrollTimeMs }), [scrollRef, offset, lastAutoScrollTimeMs]);
+}
+
+/** The events that auto-scroll causes are ignored: they arrive late, and would set the offset back. */
+export function recordScrollOffset({ offset, lastAutoScrollTimeMs }: ScrollControl, eventOffset: number): void {
+    scheduleOnUI(() => {
+        "worklet";
+        if (performance.now() - lastAutoScrollTimeMs.get() > SCROLL_EVENT_DELAY_MS) offset.set(eventOffset);
+    });
 }
 
 export interface AutoScrollArea {
@@ -32,8 +43,9 @@ export function applyAutoScroll(area: AutoScrollArea, point: Point, frameDuratio
     const viewportLength = axis === "x" ? rect.width : rect.height;
     const distance = (getAutoScrollVelocity(point[axis] - rect[axis], viewportLength) * frameDurationMs) / 1000;
     const offset = clampNumber(control.offset.get() + distance, 0, contentLength - viewportLength);
-    if (offset === control.offset.get()) return;
+    if (distance === 0 || offset === control.offset.get()) return;
 
     control.offset.set(offset);
+    control.lastAutoScrollTimeMs.set(performance.now());
     scrollTo(control.scrollRef, axis === "x" ? offset : 0, axis === "y" ? offset : 0, false);
 }

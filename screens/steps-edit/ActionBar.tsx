@@ -23,7 +23,7 @@ function ActionButton({ label, icon, onPress }: { label: string; icon: IconName;
             role="button"
             aria-label={label}
             onPress={onPress}
-            className="shrink grow flex-row items-center justify-center gap-1 rounded-card bg-accentTint px-2 active:opacity-60"
+            className="shrink grow flex-row items-center justify-center gap-1.5 rounded-card bg-accentTint px-2 active:opacity-60"
         >
             <Icon name={icon} size={18} />
             <AppText
@@ -32,7 +32,7 @@ function ActionButton({ label, icon, onPress }: { label: string; icon: IconName;
                 maxFontSizeMultiplier={MAX_FONT_SCALE}
                 numberOfLines={2}
                 adjustsFontSizeToFit
-                className="shrink text-center font-semibold"
+                className="shrink font-semibold"
             >
                 {label}
             </AppText>

@@ -64,8 +64,8 @@ export function CardPicker(props: CardPickerProps) {
             ) : (
                 <CardSearchBar query={query} onQueryChange={setQuery} onClose={() => setQuery(null)} />
             )}
-            {/* The key starts each page and each search at its first card. */}
-            <View key={isFiltered ? "search" : selectedIndex} style={{ height }}>
+            {/* The key resets the offset and the measured cells for another page, a search or a width. */}
+            <View key={`${isFiltered ? "search" : selectedIndex}/${width}`} style={{ height }}>
                 <CardList {...props} />
             </View>
         </View>

@@ -25,7 +25,7 @@ interface HorizontalCardListProps extends Pick<CardCallbacks, "onCardPress"> {
 export function HorizontalCardList(props: HorizontalCardListProps) {
     const { cardIds, grid, tileWidth, blockSize, scrollControl, draggedCardId, onCardPress } = props;
     const blocks = useMemo(() => splitIntoChunks(cardIds, blockSize), [cardIds, blockSize]);
-    const { listRef, handleScroll } = useListScroll<string[]>(scrollControl, draggedCardId !== undefined);
+    const { listRef, handleScroll } = useListScroll<string[]>(scrollControl);
 
     // Keys are indexes, so that a recycled block reuses its tiles.
     function renderBlock({ item: blockCardIds }: ListRenderItemInfo<string[]>) {
@@ -39,6 +39,7 @@ export function HorizontalCardList(props: HorizontalCardListProps) {
                                     cardId={cardId}
                                     tileKey={`steps-edit/${cardId}`}
                                     tileWidth={tileWidth}
+                                    height={grid.cellHeight}
                                     isDimmed={cardId === draggedCardId}
                                     onCardPress={onCardPress}
                                 />

@@ -1,3 +1,4 @@
+import { PixelRatio } from "react-native";
 import { getCellGrid, getGridLayout, GRID_PADDING } from "@/components/card/gridLayout";
 import type { TileStyle } from "@/components/card/tileMetrics";
 import { containsPoint, findCellIndex, type CellGrid, type Point, type Rect } from "@/components/drag/geometry";
@@ -54,7 +55,11 @@ function getBottomList(options: EditLayoutOptions): CardListLayout {
     const height = rowCount * layout.cellHeight + 2 * GRID_PADDING;
     const rect = { x: 0, y: size.height - height, width: size.width, height };
     return {
-        grid: getCellGrid(layout, rect, listedCardCount),
+        // The list rounds each block to whole pixels.
+        grid: {
+            ...getCellGrid(layout, rect, listedCardCount),
+            cellWidth: PixelRatio.roundToNearestPixel(layout.cellWidth),
+        },
         tileWidth: layout.tileWidth,
         blockSize: rowCount * layout.columnCount,
     };
