@@ -1,10 +1,35 @@
-/** A touch that rests this long before it moves is a drag. It must not exceed the app's shortest long press. */
-const LONG_PRESS_MS = 250;
+import { SHORT_HOLD_DURATION_MS } from "@/components/drag/pans";
+
+const MAX_CLICK_DISTANCE_PX = 16;
 
 /** gesture-handler sets `touch-action: none` inline, which would stop a list from scrolling under its cards. */
 const TOUCH_STYLES = "* { touch-action: pan-x pan-y !important; -webkit-touch-callout: none; }";
 
 type Axis = "x" | "y";
+
+function isDragging(): boolean {
+    return document.querySelector("[data-testid=drag-overlay]") !== null;
+}
+
+/** On a phone a gesture cancels the press under it. A mouse still clicks that element, which captured the pointer. */
+function ignoreClicksAfterGestures(): void {
+    let downEvent: PointerEvent | null = null;
+    let isGesture = false;
+
+    function handlePointerUp({ clientX, clientY }: PointerEvent): void {
+        const distance = downEvent ? Math.hypot(clientX - downEvent.clientX, clientY - downEvent.clientY) : 0;
+        isGesture = isDragging() || distance > MAX_CLICK_DISTANCE_PX;
+    }
+
+    function handleClick(event: MouseEvent): void {
+        // `detail` is 0 for a click from the keyboard.
+        if (isGesture && event.detail > 0) event.stopPropagation();
+    }
+
+    document.addEventListener("pointerdown", (event) => (downEvent = event), { capture: true });
+    document.addEventListener("pointerup", handlePointerUp, { capture: true });
+    document.addEventListener("click", handleClick, { capture: true });
+}
 
 function isScrollable(element: Element, axis: Axis): boolean {
     const overflow = getComputedStyle(element).getPropertyValue(`overflow-${axis}`);
@@ -16,11 +41,11 @@ function isScrollable(element: Element, axis: Axis): boolean {
 function isScrollGesture(startEvent: TouchEvent, firstMoveEvent: TouchEvent): boolean {
     const start = startEvent.touches[0];
     const current = firstMoveEvent.touches[0];
-    if (!start || !current || firstMoveEvent.timeStamp - startEvent.timeStamp >= LONG_PRESS_MS) return false;
+    if (!start || !current || firstMoveEvent.timeStamp - startEvent.timeStamp >= SHORT_HOLD_DURATION_MS) return false;
 
     // A drag that needs no hold starts within the browser's touch slop, and a handle claims its touch on a phone too.
     if ((startEvent.target as Element).closest("[data-testid=drag-handle]")) return false;
-    if (document.querySelector("[data-testid=drag-overlay]")) return false;
+    if (isDragging()) return false;
 
     const axis = Math.abs(current.clientX - start.clientX) > Math.abs(current.clientY - start.clientY) ? "x" : "y";
     return firstMoveEvent.composedPath().some((target) => target instanceof Element && isScrollable(target, axis));
@@ -51,6 +76,7 @@ export function installTouchHandling(): void {
     styleElement.textContent = TOUCH_STYLES;
     document.head.append(styleElement);
 
+    ignoreClicksAfterGestures();
     document.addEventListener("touchstart", handleTouchStart, { capture: true, passive: false });
     // The context menu and the browser's own image dragging would both cancel a long press.
     document.addEventListener("dragstart", (event) => event.preventDefault());

@@ -47,6 +47,12 @@ test("a held card is inserted at the drop position", async ({ page }) => {
     await expect(getSteps(page)).toHaveText(["Card 1", "Card 7", "Card 2", "Card 3"]);
 });
 
+test("a card that a mouse drags is inserted once", async ({ page }) => {
+    await openEditMode(page);
+    await getButton(page, "Card 7").dragTo(getButton(page, "Step 2: Card 2"), { steps: 20, force: true });
+    await expect(getSteps(page)).toHaveText(["Card 1", "Card 7", "Card 2", "Card 3"]);
+});
+
 test("a card is picked up from a scrolled list", async ({ page }) => {
     await openEditMode(page, 0);
     await longPressDrag(page, getButton(page, "Card 15"), page.getByTestId("step-canvas"));
