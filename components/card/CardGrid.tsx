@@ -5,9 +5,9 @@ import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { findCellIndex, type Point } from "@/components/drag/geometry";
 import type { ScrollControl } from "@/components/drag/scrollControl";
 import { CardGridCell, type CardCallbacks } from "./CardGridCell";
-import { getCellGrid, getGridLayout, GRID_PADDING, type GridLayout } from "./gridLayout";
+import { getCellGrid, GRID_PADDING, type GridLayout } from "./gridLayout";
+import { useGridLayout } from "./useGridLayout";
 import { useListScroll } from "./useListScroll";
-import { useTileStyle } from "./useTileStyle";
 
 const MAX_DOUBLE_TAP_DELAY_MS = 300;
 /** Quick taps on two different cards are further apart than this. */
@@ -96,7 +96,7 @@ function LaidOutCardGrid({
 }
 
 export function CardGrid(props: CardGridProps) {
-    const layout = getGridLayout(props.width, props.columnCount, useTileStyle());
+    const layout = useGridLayout(props.width, props.columnCount);
     // A FlashList keeps the old height of rows that are out of view, so a new row height needs a new list.
     return <LaidOutCardGrid key={`${layout.columnCount}/${layout.cellHeight}`} {...props} layout={layout} />;
 }

@@ -10,7 +10,7 @@ import { CardTile } from "./CardTile";
 import { getTileMetrics } from "./tileMetrics";
 import { useTileStyle } from "./useTileStyle";
 
-const TILE_WIDTH = 96;
+export const DRAGGED_CARD_WIDTH = 96;
 const FINGER_CLEARANCE = 28;
 
 interface DraggedCardProps {
@@ -26,18 +26,23 @@ interface DraggedCardProps {
 /** A floating tile that is centered on the dragging finger. */
 export function DraggedCard({ cardId, startPoint, pointers, side, children }: DraggedCardProps) {
     const card = useCard(cardId);
-    const { height } = getTileMetrics(TILE_WIDTH, useTileStyle());
+    const { height } = getTileMetrics(DRAGGED_CARD_WIDTH, useTileStyle());
     const sideStyle = useAnimatedStyle(() => {
         const offsetY = (side?.get() ?? 0) * (height / 2 + FINGER_CLEARANCE);
         return { transform: [{ translateY: withTiming(offsetY, { duration: ANIMATION_DURATION_MS }) }] };
     });
-    const startRect = { x: startPoint.x - TILE_WIDTH / 2, y: startPoint.y - height / 2, width: TILE_WIDTH, height };
+    const startRect = {
+        x: startPoint.x - DRAGGED_CARD_WIDTH / 2,
+        y: startPoint.y - height / 2,
+        width: DRAGGED_CARD_WIDTH,
+        height,
+    };
 
     return (
         <DragOverlay pointers={pointers} startRect={startRect}>
             <Animated.View style={sideStyle}>
                 <View className="rounded-card" style={{ boxShadow: FLOATING_SHADOW }}>
-                    {card && <CardTile card={card} width={TILE_WIDTH} />}
+                    {card && <CardTile card={card} width={DRAGGED_CARD_WIDTH} />}
                 </View>
                 {children}
             </Animated.View>

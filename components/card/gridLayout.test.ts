@@ -10,6 +10,10 @@ it.each([
     expect(getGridLayout(390, columnCount, tileStyle).tileWidth).toBe(expected);
 });
 
+it("narrows a tile that would be higher than maxTileHeight", () => {
+    expect(getGridLayout(844, 2, { ...tileStyle, textPosition: "hidden" }, 210).tileWidth).toBe(210);
+});
+
 it("has square cells when names are hidden", () => {
     const { cellWidth, cellHeight } = getGridLayout(390, 3, { ...tileStyle, textPosition: "hidden" });
     expect(cellHeight).toBe(cellWidth);

@@ -1,6 +1,6 @@
 import { PixelRatio } from "react-native";
 import type { CellGrid, Rect } from "@/components/drag/geometry";
-import { getTileMetrics, type TileStyle } from "./tileMetrics";
+import { getFittingTileWidth, getTileMetrics, type TileStyle } from "./tileMetrics";
 
 /** With half a gap inside each cell, the outer tiles align with the 16-point gutter. */
 export const GRID_PADDING = 12;
@@ -13,9 +13,14 @@ export interface GridLayout {
     cellHeight: number;
 }
 
-export function getGridLayout(gridWidth: number, columnCount: number, tileStyle: TileStyle): GridLayout {
+export function getGridLayout(
+    gridWidth: number,
+    columnCount: number,
+    tileStyle: TileStyle,
+    maxTileHeight = Infinity,
+): GridLayout {
     const cellWidth = (gridWidth - 2 * GRID_PADDING) / columnCount;
-    const tileWidth = Math.floor(cellWidth - GRID_GAP);
+    const tileWidth = getFittingTileWidth({ width: cellWidth - GRID_GAP, height: maxTileHeight }, tileStyle);
     // The list rounds each row to whole pixels. Over hundreds of rows, an unrounded height would locate the wrong card.
     const cellHeight = PixelRatio.roundToNearestPixel(getTileMetrics(tileWidth, tileStyle).height + GRID_GAP);
     return { columnCount, tileWidth, cellWidth, cellHeight };

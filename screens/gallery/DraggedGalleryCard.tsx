@@ -1,23 +1,24 @@
 import { View } from "react-native";
 import Animated, { useAnimatedStyle, useDerivedValue, type SharedValue } from "react-native-reanimated";
-import { DraggedCard } from "@/components/card/DraggedCard";
+import { DRAGGED_CARD_WIDTH, DraggedCard } from "@/components/card/DraggedCard";
 import type { Point } from "@/components/drag/geometry";
 import type { DragPointers } from "@/components/drag/useDrag";
 import { Icon } from "@/components/icon/Icon";
 import type { GalleryTarget } from "./dropTarget";
 
-const SIDE_BY_ZONE = { tabs: 1, grid: 0, none: 0, copy: -1, trash: -1 };
-
 interface DraggedGalleryCardProps {
     cardId: string;
+    cellWidth: number;
     startPoint: Point;
     pointers: SharedValue<DragPointers>;
     target: SharedValue<GalleryTarget | null>;
 }
 
 /** The dragged card, with a badge while the drag copies. */
-export function DraggedGalleryCard({ target, ...cardProps }: DraggedGalleryCardProps) {
-    const side = useDerivedValue(() => SIDE_BY_ZONE[target.get()?.zone ?? "none"]);
+export function DraggedGalleryCard({ target, cellWidth, ...cardProps }: DraggedGalleryCardProps) {
+    // Centered on a narrow cell, the card would cover the insertion bar.
+    const sideByZone = { tabs: 1, grid: cellWidth < DRAGGED_CARD_WIDTH ? -1 : 0, copy: -1, trash: -1, none: 0 };
+    const side = useDerivedValue(() => sideByZone[target.get()?.zone ?? "none"]);
     const badgeStyle = useAnimatedStyle(() => ({ opacity: target.get()?.isCopying ? 1 : 0 }));
 
     return (

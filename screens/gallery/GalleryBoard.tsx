@@ -1,8 +1,8 @@
 import { useEffect, useState } from "react";
 import { CardPager } from "@/components/card/CardPager";
-import { getCellGrid, getGridLayout } from "@/components/card/gridLayout";
+import { getCellGrid } from "@/components/card/gridLayout";
 import { PageTabs, usePageTabsHeight } from "@/components/card/PageTabs";
-import { useTileStyle } from "@/components/card/useTileStyle";
+import { useGridLayout } from "@/components/card/useGridLayout";
 import { hideToast } from "@/components/dialog/ToastHost";
 import { DragArea } from "@/components/drag/DragArea";
 import type { Rect } from "@/components/drag/geometry";
@@ -30,7 +30,7 @@ export function GalleryBoard({ pages, page, size, isOrganizing }: GalleryBoardPr
     const [tabRects, setTabRects] = useState<Rect[]>([]);
     const tabsHeight = usePageTabsHeight();
     const padHeight = usePadHeight();
-    const gridLayout = getGridLayout(size.width, useSetting("cardsPerRow"), useTileStyle());
+    const gridLayout = useGridLayout(size.width, useSetting("cardsPerRow"));
     const selectedIndex = pages.indexOf(page);
 
     // A card of Unfiled can only be put on a page, so that drag has no pads and no insertion bar.
@@ -99,6 +99,7 @@ export function GalleryBoard({ pages, page, size, isOrganizing }: GalleryBoardPr
                     ))}
                     <DraggedGalleryCard
                         cardId={draggedCardId}
+                        cellWidth={grid.cellWidth}
                         startPoint={source.point}
                         pointers={pointers}
                         target={target}

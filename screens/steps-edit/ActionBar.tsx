@@ -59,7 +59,7 @@ export function ActionBar({ stepSet: { id, cardIds } }: { stepSet: StepSet }) {
                 <>
                     <ActionButton label={t("stepsEdit.newCard")} icon="add" onPress={createCard} />
                     <ActionButton
-                        label={t("recordVoices.title")}
+                        label={t("stepsEdit.recordVoices")}
                         icon="mic-outline"
                         onPress={() => navigation.navigate("RecordVoices", { cardIds })}
                     />

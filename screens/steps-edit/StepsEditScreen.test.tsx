@@ -180,6 +180,12 @@ describe("the buttons", () => {
         expect(screen.getByRole("button", { name: "Record" })).toBeOnTheScreen();
     });
 
+    it("Cover and rewards opens the options of the set", async () => {
+        await editSteps();
+        await pressButton("Cover and rewards");
+        expect(screen.getByRole("heading", { name: "Rewards" })).toBeOnTheScreen();
+    });
+
     it.each(["New card", "Record voices"])("%s is hidden under the card edit lock", async (name) => {
         await editSteps({ settings: { cardEditLock: true } });
         expect(screen.queryByRole("button", { name })).toBeNull();
