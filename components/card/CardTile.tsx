@@ -60,7 +60,11 @@ export const CardTile = memo(function CardTile({ card, width, tileKey, isFocused
             )}
             {tileStyle.textPosition === "bottom" && name}
             {isMuted && (
-                <View testID="muted-icon" className="absolute right-1 top-1 rounded-full bg-background p-[3px]">
+                <View
+                    testID="muted-icon"
+                    className="absolute left-1 mt-1 rounded-full bg-background p-[3px]"
+                    style={{ top: tileStyle.textPosition === "top" ? nameHeight : 0 }}
+                >
                     <Icon
                         name="volume-mute"
                         size={Math.round(clampNumber(width * 0.12, 10, 20))}
