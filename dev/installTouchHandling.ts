@@ -31,6 +31,11 @@ function ignoreClicksAfterGestures(): void {
     document.addEventListener("click", handleClick, { capture: true });
 }
 
+/** After a long press Chromium clicks whatever replaced the touched element. A phone keeps a touch with its first view. */
+function preventClickOnOtherElement(endEvent: TouchEvent): void {
+    if (!(endEvent.target as Element).checkVisibility() && endEvent.cancelable) endEvent.preventDefault();
+}
+
 function isScrollable(element: Element, axis: Axis): boolean {
     const overflow = getComputedStyle(element).getPropertyValue(`overflow-${axis}`);
     const hasOverflow =
@@ -60,11 +65,14 @@ export function installTouchHandling(): void {
     let isScrolling: boolean | null = null;
 
     function handleTouchStart(event: TouchEvent): void {
+        // Touch events keep their first target, and no longer reach the document once React removes that element.
+        const target = event.target as HTMLElement;
+        target.addEventListener("touchmove", handleTouchMove, { passive: false });
+        target.addEventListener("touchend", preventClickOnOtherElement, { once: true });
+
         if (event.touches.length > 1) return;
         startEvent = event;
         isScrolling = null;
-        // Touch events keep their first target, and no longer reach the document once React removes that element.
-        (event.target as HTMLElement).addEventListener("touchmove", handleTouchMove, { passive: false });
     }
 
     function handleTouchMove(event: TouchEvent): void {
