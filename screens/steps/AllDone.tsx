@@ -15,9 +15,9 @@ export function AllDone({ rewardCardIds }: { rewardCardIds: string[] }) {
     const isTitleCompact = hasRewards || isShort;
 
     const title = (
-        <View className={`items-center justify-center gap-3 ${isTitleCompact ? "flex-row flex-wrap" : ""}`}>
+        <View className={`shrink items-center justify-center gap-3 ${isTitleCompact ? "flex-row" : ""}`}>
             <DoneMark size={isTitleCompact ? 44 : 112} />
-            <AppText role="heading" variant={isTitleCompact ? "title1" : "largeTitle"} className="text-center">
+            <AppText role="heading" variant={isTitleCompact ? "title1" : "largeTitle"} className="shrink text-center">
                 {t("steps.allDone")}
             </AppText>
         </View>
@@ -28,7 +28,7 @@ export function AllDone({ rewardCardIds }: { rewardCardIds: string[] }) {
             icon="refresh"
             variant={hasRewards ? "tinted" : "filled"}
             size="large"
-            className="min-w-44 self-center"
+            className="min-w-40 self-center"
             onPress={resetStepRun}
         />
     );
@@ -36,7 +36,7 @@ export function AllDone({ rewardCardIds }: { rewardCardIds: string[] }) {
     if (isShort && hasRewards) {
         return (
             <ScrollView contentContainerClassName="grow gap-2 px-4 py-2">
-                <View className="flex-row flex-wrap items-center justify-between">
+                <View className="flex-row items-center justify-between gap-2">
                     {title}
                     {restartButton}
                 </View>

@@ -37,31 +37,33 @@ export function CardViewerScreen() {
         </AppText>
     );
 
+    const safeAreaStyle = {
+        paddingTop: insets.top,
+        paddingRight: insets.right,
+        paddingBottom: insets.bottom,
+        paddingLeft: insets.left,
+    };
+
     return (
-        <Pressable
-            testID="card-viewer"
-            role="button"
-            aria-label={t("common.close")}
-            accessibilityHint={name}
-            onPress={closeScreen}
-            onAccessibilityEscape={closeScreen}
-            className="flex-1 bg-black"
-            style={{
-                paddingTop: insets.top,
-                paddingRight: insets.right,
-                paddingBottom: insets.bottom,
-                paddingLeft: insets.left,
-            }}
-        >
+        <View testID="card-viewer" className="flex-1 bg-black" onAccessibilityEscape={closeScreen}>
             <StatusBar style="light" />
-            <View className="flex-1">
+            <View className="flex-1" style={safeAreaStyle}>
                 {textPosition === "top" && caption}
                 <MeasuredView>{(size) => card && <CardViewerVisual card={card} size={size} />}</MeasuredView>
                 {textPosition === "bottom" && caption}
-                <View className="absolute right-2 top-2 rounded-full bg-scrim p-2">
+            </View>
+            <Pressable
+                role="button"
+                aria-label={t("common.close")}
+                accessibilityHint={name}
+                onPress={closeScreen}
+                className="absolute inset-0 items-end active:opacity-60"
+                style={safeAreaStyle}
+            >
+                <View className="m-2 rounded-full bg-scrim p-2">
                     <Icon name="close" size={28} color="white" />
                 </View>
-            </View>
-        </Pressable>
+            </Pressable>
+        </View>
     );
 }
