@@ -17,7 +17,7 @@ export function AllDone({ rewardCardIds }: { rewardCardIds: string[] }) {
     const title = (
         <View className={`shrink items-center justify-center gap-3 ${isTitleCompact ? "flex-row" : ""}`}>
             <DoneMark size={isTitleCompact ? 44 : 112} />
-            <AppText role="heading" variant={isTitleCompact ? "title1" : "largeTitle"} className="shrink text-center">
+            <AppText role="heading" variant={isTitleCompact ? "title2" : "largeTitle"} className="shrink text-center">
                 {t("steps.allDone")}
             </AppText>
         </View>

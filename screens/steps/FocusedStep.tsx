@@ -43,7 +43,7 @@ export function FocusedStep({ cardIds, showsTimer, showsNowBadge }: FocusedStepP
         const hasSideRoom = sideWidth >= STEP_SIDE_WIDTH;
         const badgePosition = hasSideRoom
             ? { top: GUTTER, right: sideWidth + width + BADGE_GAP }
-            : { top: -VERTICAL_MARGIN, left: sideWidth + GUTTER };
+            : { top: -VERTICAL_MARGIN };
         const buttonPosition = hasSideRoom
             ? { top: 0, right: sideWidth - STEP_SIDE_WIDTH }
             : { bottom: pictureBottom, right: sideWidth };
