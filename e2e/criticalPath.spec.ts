@@ -6,12 +6,13 @@ import { getPlayCalls } from "./support/playCalls";
 import { readStoredDatabase } from "./support/storedData";
 import { longPressDrag, swipe, tap } from "./support/touch";
 
-/** The card goes to Unfiled, where the starter cards do not push it out of view. */
-async function createVoicedCard(page: Page, name: string, fileName: string) {
+async function draftVoicedCard(page: Page, name: string, fileName: string) {
     await openNewCard(page, name);
     await pickFromAlbum(page, fileName);
     await recordVoice(page);
-    await tap(page, page.getByRole("checkbox", { name: "My cards" }));
+}
+
+async function saveCard(page: Page, name: string) {
     await tapButton(page, "Save");
     await expect(getButton(page, name)).toBeVisible();
 }
@@ -25,8 +26,12 @@ test("a learner finishes steps that a supporter made from a photo, a movie and r
     await launchApp(page);
 
     await test.step("make the cards", async () => {
-        await createVoicedCard(page, "Shoes", "exif-orientation-6.jpg");
-        await createVoicedCard(page, "Wave", "movie-3s.mp4");
+        await draftVoicedCard(page, "Shoes", "exif-orientation-6.jpg");
+        // Unfiled keeps the card apart from the 60 starter cards. The next card starts there too.
+        await tap(page, page.getByRole("checkbox", { name: "My cards" }));
+        await saveCard(page, "Shoes");
+        await draftVoicedCard(page, "Wave", "movie-3s.mp4");
+        await saveCard(page, "Wave");
     });
 
     await test.step("drag them into a new step set", async () => {

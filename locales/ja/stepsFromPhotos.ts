@@ -15,7 +15,7 @@ export const stepsFromPhotos: typeof en.stepsFromPhotos = {
     removeTitle: "ステップ{{stepNumber}}を外しますか？",
     progress: "追加中 {{fileNumber}} / {{fileCount}}",
     cancelImport: "中止",
-    refusedTitle_one: "{{count}}件を追加できませんでした",
-    refusedTitle_other: "{{count}}件を追加できませんでした",
+    refusedTitle_one: "{{count}}件は追加できません",
+    refusedTitle_other: "{{count}}件は追加できません",
     unnamedFile: "{{fileNumber}}番目のファイル",
 };
