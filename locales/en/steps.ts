@@ -1,6 +1,5 @@
 export const steps = {
     edit: "Edit steps",
-    savedSteps: "Saved steps",
     empty: "No cards yet – tap the pencil to add some",
     emptyLocked: "No cards yet",
     addCards: "Add cards",

@@ -2,7 +2,6 @@ import type { en } from "../en";
 
 export const steps: typeof en.steps = {
     edit: "てじゅんを へんしゅう",
-    savedSteps: "ほぞんした てじゅん",
     empty: "まだ カードが ありません\nえんぴつで ついかしてね",
     emptyLocked: "まだ カードが ありません",
     addCards: "カードを ついか",

@@ -12,13 +12,13 @@ export function SavedStepsBar() {
     return (
         <Pressable
             role="button"
-            aria-label={t("steps.savedSteps")}
+            aria-label={t("savedSteps.title")}
             onPress={() => navigation.navigate("SavedSteps")}
             className="min-h-12 flex-row items-center gap-2 border-t border-separator bg-surface px-4 active:opacity-60"
         >
             <Icon name="albums-outline" size={20} />
             <AppText color="accent" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE} className="flex-1">
-                {t("steps.savedSteps")}
+                {t("savedSteps.title")}
             </AppText>
             <Icon name="chevron-up" size={20} />
         </Pressable>
