@@ -1,4 +1,4 @@
-import type { Page } from "@playwright/test";
+import type { Locator, Page } from "@playwright/test";
 import sharp from "sharp";
 import { buildCard, buildDatabase, buildStepSet } from "@/test/helpers/builders";
 import { getButton, openNewCard, pickFromAlbum, tapButton } from "./support/cardEditor";
@@ -42,20 +42,20 @@ async function openSampleInSteps(page: Page) {
     await tapButton(page, "Done");
 }
 
-function pollPicture(page: Page, buttonName: string, selector = "img") {
-    return expect.poll(() => readPicture(getButton(page, buttonName).locator(selector)));
+function pollPicture(container: Locator, selector = "img") {
+    return expect.poll(() => readPicture(container.locator(selector)));
 }
 
 for (const fileName of ORIENTED_SAMPLES) {
     test(`${fileName} is upright in the grid, in Steps and in the close-up`, async ({ page }) => {
         await saveSample(page, fileName);
-        await pollPicture(page, "Sample").toMatchObject(UPRIGHT_PICTURE);
+        await pollPicture(getButton(page, "Sample")).toMatchObject(UPRIGHT_PICTURE);
 
         await openSampleInSteps(page);
-        await pollPicture(page, "Step 1: Sample").toMatchObject(UPRIGHT_PICTURE);
+        await pollPicture(getButton(page, "Step 1: Sample")).toMatchObject(UPRIGHT_PICTURE);
 
         await tapButton(page, "Close-up");
-        await pollPicture(page, "Close").toMatchObject(UPRIGHT_PICTURE);
+        await pollPicture(page.getByTestId("card-viewer")).toMatchObject(UPRIGHT_PICTURE);
     });
 }
 
@@ -103,11 +103,11 @@ for (const fileName of ["movie-3s.mp4", "movie-60.4s.mp4"]) {
 
 test("movie-rotated.MOV is portrait on the card and in the close-up", async ({ page }) => {
     await saveSample(page, "movie-rotated.MOV");
-    await pollPicture(page, "Sample").toMatchObject({ isPortrait: true });
+    await pollPicture(getButton(page, "Sample")).toMatchObject({ isPortrait: true });
 
     await openSampleInSteps(page);
     await tapButton(page, "Close-up");
-    await pollPicture(page, "Close", "video").toMatchObject({ isPortrait: true });
+    await pollPicture(page.getByTestId("card-viewer"), "video").toMatchObject({ isPortrait: true });
 });
 
 for (const [fileName, expectedMessage] of Object.entries(REFUSED_SAMPLES)) {
