@@ -14,7 +14,7 @@ function getRow(page: Page, stepSetName: string) {
 
 async function openSaveView(page: Page, stepSetNames = ["Bedtime", "School"]) {
     await launchApp(page, { database: buildDatabase({ stepSets: stepSetNames.map((name) => buildStepSet(name)) }) });
-    await tapButton(page, "Steps");
+    await tapButton(page, /^Steps/);
     await tapButton(page, "Saved steps");
 }
 
@@ -59,7 +59,7 @@ test("a vertical swipe on a row scrolls the list", async ({ page }) => {
 
 test("a fresh install reaches step 1 of Wash hands in three taps", async ({ page }) => {
     await launchApp(page);
-    await tapButton(page, "Steps");
+    await tapButton(page, /^Steps/);
     await tapButton(page, "Ready-made steps");
     await tapButton(page, "Wash hands");
     await expect(page.getByText("1 / 8")).toBeVisible();

@@ -54,7 +54,7 @@ test("check 10: the steps edit lock hides the pencil", async ({ page }) => {
     await openTab(page, "Settings");
     await tap(page, page.getByRole("switch", { name: "Lock steps editing" }));
     await openTab(page, "Top");
-    await tapButton(page, "Steps");
+    await tapButton(page, /^Steps/);
     await expect(page.getByText("1 / 2")).toBeVisible();
     await expect(getButton(page, "Edit steps")).toBeHidden();
 });

@@ -11,7 +11,7 @@ async function openSteps(page, cards, settings = {}) {
         database: buildDatabase({ cards, stepSets: [buildStepSet("Wash", getIds(cards))] }),
         settings,
     });
-    await tap(page, page.getByRole("button", { name: "Steps", exact: true }));
+    await tap(page, page.getByRole("button", { name: /^Steps/ }));
     await page.getByRole("button", { name: "Close-up" }).waitFor();
 }
 

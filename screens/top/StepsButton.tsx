@@ -25,8 +25,7 @@ export function StepsButton({ width, onPress }: StepsButtonProps) {
     return (
         <Pressable
             role="button"
-            aria-label={t("top.steps")}
-            accessibilityHint={subtitle}
+            aria-label={`${t("top.steps")}, ${subtitle}`}
             onPress={onPress}
             className="grow justify-center gap-5 rounded-sheet bg-accent py-5 active:opacity-80"
             style={{ width, maxWidth: width, paddingHorizontal: HORIZONTAL_PADDING }}

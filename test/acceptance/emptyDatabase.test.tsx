@@ -34,7 +34,7 @@ describe("with every card and step set deleted", () => {
     });
 
     it("Top names no step set", () => {
-        expect(screen.getByHintText("One step at a time")).toHaveAccessibleName("Steps");
+        expect(screen.getByRole("button", { name: "Steps, One step at a time" })).toBeOnTheScreen();
     });
 
     it("edit mode of a new step set shows an empty card list", async () => {
