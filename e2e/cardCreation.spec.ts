@@ -1,6 +1,7 @@
 import type { Page } from "@playwright/test";
 import { buildCard, buildDatabase, buildPage } from "@/test/helpers/builders";
-import { getButton, openNewCard, recordVoice, tapButton } from "./support/cardEditor";
+import { openNewCard, recordVoice } from "./support/cardEditor";
+import { getButton, tapButton } from "./support/controls";
 import { expect, test } from "./support/fixtures";
 import { launchApp } from "./support/launchApp";
 import { getPlayCalls } from "./support/playCalls";

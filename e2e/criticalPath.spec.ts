@@ -1,5 +1,6 @@
 import type { Page } from "@playwright/test";
-import { getButton, openNewCard, pickFromAlbum, recordVoice, tapButton } from "./support/cardEditor";
+import { openNewCard, pickFromAlbum, recordVoice } from "./support/cardEditor";
+import { getButton, tapButton } from "./support/controls";
 import { expect, test } from "./support/fixtures";
 import { launchApp } from "./support/launchApp";
 import { getPlayCalls } from "./support/playCalls";

@@ -1,7 +1,8 @@
 import type { Locator, Page } from "@playwright/test";
 import sharp from "sharp";
 import { buildCard, buildDatabase, buildStepSet } from "@/test/helpers/builders";
-import { getButton, openNewCard, pickFromAlbum, tapButton } from "./support/cardEditor";
+import { openNewCard, pickFromAlbum } from "./support/cardEditor";
+import { getButton, tapButton } from "./support/controls";
 import { expect, test } from "./support/fixtures";
 import { launchApp } from "./support/launchApp";
 import { readColorRows, readPicture } from "./support/pixels";

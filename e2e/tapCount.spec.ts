@@ -1,6 +1,7 @@
 import type { Page } from "@playwright/test";
 import { buildCard, buildDatabase, buildStepSet, getIds } from "@/test/helpers/builders";
-import { getButton, openNewCard, pickFromAlbum, recordVoice, tapButton } from "./support/cardEditor";
+import { openNewCard, pickFromAlbum, recordVoice } from "./support/cardEditor";
+import { getButton, tapButton } from "./support/controls";
 import { expect, test } from "./support/fixtures";
 import { launchApp } from "./support/launchApp";
 import { readStoredDatabase } from "./support/storedData";
