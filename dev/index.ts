@@ -2,11 +2,13 @@ import { registerRootComponent } from "expo";
 import { createElement } from "react";
 import { App } from "@/app/App";
 import { catchPlayRejections } from "./catchPlayRejections";
+import { installPhoneStyles } from "./installPhoneStyles";
 import { installTouchHandling } from "./installTouchHandling";
 import { createPreviewServices } from "./services/createPreviewServices";
 import { startFileStoreWorker } from "./services/fileStore";
 
 async function startPreview(): Promise<void> {
+    installPhoneStyles();
     installTouchHandling();
     catchPlayRejections();
     await startFileStoreWorker();
