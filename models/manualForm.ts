@@ -2,7 +2,7 @@ import * as z from "zod/mini";
 import { MAX_CARD_NAME_LENGTH, MAX_STEP_SET_NAME_LENGTH } from "@/constants/limits";
 import { EMPTY_CARD_CONTENT, type CardContent } from "./card";
 import type { Language } from "./language";
-import { isBlank } from "./name";
+import { isBlank, sanitizeName } from "./name";
 import { createNameSchema } from "./nameSchema";
 import { visualSchema } from "./visual";
 
@@ -30,6 +30,6 @@ export function createStepContents(
         ...visual,
         nameByLang: isBlank(name)
             ? { en: getDefaultName(index + 1, "en"), ja: getDefaultName(index + 1, "ja") }
-            : { [cardLanguage]: name.trim() },
+            : { [cardLanguage]: sanitizeName(name) },
     }));
 }

@@ -1,9 +1,12 @@
 import { createUniqueName, findNameIssue, truncateName } from "./name";
 
 describe("findNameIssue", () => {
-    it.each(["", " ", "\u3000", "\n\t", "\u200B", "\uFE0F"])("returns blank for %j", (name) => {
-        expect(findNameIssue(name, 3)).toBe("blank");
-    });
+    it.each(["", " ", "\u3000", "\n\t", "\u200B", "\uFE0F", "\u202A\u202C", "\u3164", "\u0000"])(
+        "returns blank for %j",
+        (name) => {
+            expect(findNameIssue(name, 3)).toBe("blank");
+        },
+    );
 
     it.each(["abc", " abc\u3000", "👨‍👩‍👧‍👦🇯🇵👍🏽", "か\u3099き\u3099く\u3099"])("accepts the 3 graphemes of %j", (name) => {
         expect(findNameIssue(name, 3)).toBeNull();
@@ -11,6 +14,10 @@ describe("findNameIssue", () => {
 
     it.each(["abcd", "a bc", "👍👍👍👍"])("returns tooLong for the 4 graphemes of %j", (name) => {
         expect(findNameIssue(name, 3)).toBe("tooLong");
+    });
+
+    it("accepts the longest emoji as one grapheme", () => {
+        expect(findNameIssue("👩🏽‍❤️‍💋‍👨🏿", 1)).toBeNull();
     });
 });
 
@@ -25,6 +32,7 @@ describe("createUniqueName", () => {
     it.each([
         [" Wash\u3000", [], "Wash"],
         [" Wash ", ["Wash"], "Wash (2)"],
+        ["Go\r\nout", ["Go out"], "Go out (2)"],
         ["Wash", ["Wash", "Wash (2)"], "Wash (3)"],
         ["wash", ["Wash"], "wash"],
         ["か\u3099", ["が"], "か\u3099 (2)"],

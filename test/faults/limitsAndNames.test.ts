@@ -71,4 +71,12 @@ describe.each([
 
         expect(app.errors).toEqual(["invalidName"]);
     });
+
+    it("is refused when it is one grapheme with 5,000 combining marks", async () => {
+        const app = await launchApp();
+
+        await addItem(app, "e" + "\u0301".repeat(5000));
+
+        expect(app.errors).toEqual(["invalidName"]);
+    });
 });
