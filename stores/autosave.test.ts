@@ -1,6 +1,7 @@
 import { blockWrites } from "@/test/faults/faultInjector";
-import { launchApp, relaunchApp, waitForSave, waitUntilIdle } from "@/test/faults/harness";
+import { createDevice, launchApp, relaunchApp, waitForSave, waitUntilIdle } from "@/test/faults/harness";
 import { listPaths, takeOperationsNamed } from "@/test/faults/queries";
+import { LOCKED_SETTINGS } from "@/test/helpers/passcode";
 import { SNAPSHOT_DELAY_MS } from "./autosave";
 
 async function launchIdleApp() {
@@ -94,4 +95,27 @@ it("flushWrites stores an edit and its snapshot without waiting for a timer", as
     await app.actions.flushWrites();
 
     expect(app.device.fileStore.files.get("snapshots/database-3.json")).toContain("School");
+});
+
+describe("an app that ends before any timer fires", () => {
+    async function relaunchWithoutTimers(app) {
+        await jest.advanceTimersByTimeAsync(0);
+        return relaunchApp(app);
+    }
+
+    it("keeps a new passcode", async () => {
+        const app = await launchIdleApp();
+
+        await app.actions.enableSettingsLock("1234");
+
+        expect((await relaunchWithoutTimers(app)).getSettings().settingsLock).toBe(true);
+    });
+
+    it("keeps a lockout", async () => {
+        const app = await launchApp(createDevice({ settings: { ...LOCKED_SETTINGS, failedAttempts: 4 } }));
+
+        await app.actions.unlockSettings("1111");
+
+        expect((await relaunchWithoutTimers(app)).getSettings().lockoutUntil).not.toBeNull();
+    });
 });

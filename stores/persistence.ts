@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from "zustand";
 import { getMediaPaths, type MediaVisual } from "@/models/card";
 import { hasSameItems } from "@/models/list";
+import type { Settings } from "@/models/settings";
 import { UserError } from "@/models/userError";
 import { logFailure, logRejection } from "@/services/logger";
 import type { PickedMedia } from "@/services/types";
@@ -75,10 +76,18 @@ export function createPersistence(context: StoreContext): Persistence {
         if (!hasSameItems(issues, loadStore.getState().issues)) loadStore.setState({ issues });
     }
 
+    /** Hashing can finish after the app has gone to the background, where Android pauses the autosave's timer. */
+    function handleSettingsChange(next: Settings, previous: Settings): void {
+        const isPasscodeChange =
+            next.passcodeHash !== previous.passcodeHash || next.failedAttempts !== previous.failedAttempts;
+        if (isPasscodeChange) void saveNow();
+        else scheduleSave();
+    }
+
     async function loadAndSubscribe(): Promise<void> {
         await repository.loadAtLaunch();
         databaseStore.subscribe(scheduleSave);
-        settingsStore.subscribe(scheduleSave);
+        settingsStore.subscribe(handleSettingsChange);
         // A first run and a recovery leave data to write, and any launch can lack a snapshot.
         scheduleSave();
         updateIssues();

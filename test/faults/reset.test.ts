@@ -123,6 +123,19 @@ it("waits for a pending autosave and is not overwritten by it", async () => {
     expect(locateUserContent(app.device)).toEqual([]);
 });
 
+it("touches no storage while an autosave is writing", async () => {
+    const app = await launchApp();
+    blockWrites(app);
+    app.actions.renameStepSet("Wash", "Bath");
+    await waitForSave();
+    app.takeOperations();
+
+    void app.actions.resetDatabase();
+    await waitUntilIdle();
+
+    expect(app.takeOperations()).toEqual([]);
+});
+
 it("keeps the state when its write fails", async () => {
     const app = await launchApp(createDevice(), rejectEvery("setItem"));
 
