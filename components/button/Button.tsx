@@ -32,8 +32,8 @@ export function Button({
     icon,
     variant = "filled",
     size = "regular",
-    isDisabled,
-    isBusy,
+    isDisabled = false,
+    isBusy = false,
     className = "",
     onPress,
 }: ButtonProps) {
@@ -45,6 +45,7 @@ export function Button({
             role="button"
             aria-label={label}
             aria-busy={isBusy}
+            // Android enables a view again only for `false`. `undefined` leaves it disabled.
             disabled={isDisabled || isBusy}
             onPress={() => onPress()}
             className={`${heightClass} flex-row items-center justify-center gap-2 rounded-group px-4 py-2 active:opacity-60 ${backgroundClass} ${isDisabled ? "opacity-40" : ""} ${className}`}

@@ -14,7 +14,7 @@ interface HeaderButtonProps {
     onPress: () => void;
 }
 
-export function HeaderButton({ label, icon, isPrimary, isDisabled, onPress }: HeaderButtonProps) {
+export function HeaderButton({ label, icon, isPrimary, isDisabled = false, onPress }: HeaderButtonProps) {
     return (
         <Pressable
             role="button"

@@ -24,7 +24,7 @@ export function IconButton({
     icon,
     color,
     size = "regular",
-    isDisabled,
+    isDisabled = false,
     className = "",
     onPress,
 }: IconButtonProps) {
