@@ -3,6 +3,7 @@ import * as SplashScreen from "expo-splash-screen";
 import { AccessibilityInfo } from "react-native";
 import { createFakeServices } from "@/test/fakes/fakeServices";
 import { buildCard, buildDatabase } from "@/test/helpers/builders";
+import { pressHardwareBack } from "@/test/helpers/deviceEvents";
 import { openTab, pressButton } from "@/test/helpers/interactions";
 import { renderApp } from "@/test/helpers/renderApp";
 
@@ -32,6 +33,12 @@ it("shows the interface in Japanese on a Japanese device", async () => {
     expect(screen.getByRole("heading", { name: "いっぽ" })).toBeOnTheScreen();
 });
 
+it("does not scale the text of the tab header and the tab bar, which have fixed heights", async () => {
+    await renderApp({ database });
+    await openTab("Talk");
+    expect(screen.getAllByText("Talk").map((text) => text.props.allowFontScaling)).toEqual([false, false]);
+});
+
 describe("after a failed read", () => {
     async function launchWithUnreadableDatabase() {
         const services = createFakeServices();
@@ -52,6 +59,12 @@ describe("after a failed read", () => {
         await pressButton("Continue");
         await openTab("Talk");
         expect(screen.getByRole("button", { name: "Help me" })).toBeOnTheScreen();
+    });
+
+    it("closes the message on Android's Back button", async () => {
+        await launchWithUnreadableDatabase();
+        await pressHardwareBack();
+        expect(screen.queryByText("Your cards could not be opened")).toBeNull();
     });
 
     it("shows the stored cards when Try again can read them", async () => {

@@ -23,6 +23,8 @@ export function CreateTabButton({ role, style, children }: BottomTabBarButtonPro
             role={role}
             aria-label={t("common.tabs.create")}
             aria-disabled={isLocked}
+            accessibilityShowsLargeContentViewer
+            accessibilityLargeContentTitle={t("common.tabs.create")}
             onPress={openEditor}
             className="flex-1 active:opacity-60"
         >

@@ -33,6 +33,9 @@ export function TabNavigator() {
         <Tab.Navigator
             screenOptions={{
                 ...HEADER_OPTIONS,
+                // The header and the tab bar have fixed heights.
+                headerTitleAllowFontScaling: false,
+                tabBarAllowFontScaling: false,
                 tabBarHideOnKeyboard: true,
                 // The default icon box leaves too little height for a Japanese label.
                 tabBarIconStyle: { height: 24 },

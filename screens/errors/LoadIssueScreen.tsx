@@ -4,6 +4,7 @@ import { Button } from "@/components/button/Button";
 import { showToast } from "@/components/dialog/ToastHost";
 import { EmptyState } from "@/components/layout/EmptyState";
 import { Screen } from "@/components/layout/Screen";
+import { useHardwareBack } from "@/hooks/useHardwareBack";
 import { useStores } from "@/hooks/useStores";
 import type { LoadIssue } from "@/stores/persistence";
 
@@ -16,6 +17,7 @@ export function LoadIssueScreen({ issue, onContinue }: LoadIssueScreenProps) {
     const { t } = useTranslation();
     const { actions, loadStore } = useStores();
     const [isRetrying, setIsRetrying] = useState(false);
+    useHardwareBack(onContinue);
 
     async function retryLoad(): Promise<void> {
         setIsRetrying(true);
