@@ -1,25 +1,13 @@
 import fs from "node:fs";
-import path from "node:path";
 import { findDevelopmentSources, isWebUrl } from "./expo/buildChecks";
 import { runExpoExport } from "./expo/expoCli";
+import { getBundlePath, PLATFORMS } from "./expo/nativeBundles";
 
 const OUTPUT_DIRECTORY = "dist/native";
-const PLATFORMS = ["ios", "android"] as const;
-
-type Platform = (typeof PLATFORMS)[number];
-
-interface ExportMetadata {
-    fileMetadata: Record<Platform, { bundle: string }>;
-}
 
 function exitWithError(message: string): never {
     console.error(message);
     process.exit(1);
-}
-
-function getBundlePath(platform: Platform): string {
-    const metadata: ExportMetadata = JSON.parse(fs.readFileSync(path.join(OUTPUT_DIRECTORY, "metadata.json"), "utf8"));
-    return path.join(OUTPUT_DIRECTORY, metadata.fileMetadata[platform].bundle);
 }
 
 function checkBundleSources(bundlePath: string): void {
@@ -43,7 +31,7 @@ if (!isWebUrl(helpUrl)) {
 runExpoExport(["--source-maps", "--output-dir", OUTPUT_DIRECTORY], helpUrl);
 
 for (const platform of PLATFORMS) {
-    const bundlePath = getBundlePath(platform);
+    const bundlePath = getBundlePath(OUTPUT_DIRECTORY, platform);
     checkBundleSources(bundlePath);
     console.log(`${platform}: ${(fs.statSync(bundlePath).size / 1e6).toFixed(2)} MB of Hermes bytecode`);
 }

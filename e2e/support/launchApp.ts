@@ -13,7 +13,7 @@ interface LaunchOptions {
 }
 
 /** In a browser AsyncStorage is localStorage. */
-async function seedDocument(page: Page, key: string, data: Database | Settings) {
+export async function seedDocument(page: Page, key: string, data: Database | Settings) {
     const value = JSON.stringify({ schemaVersion: 1, revision: 1, data });
     await page.evaluate((entry) => localStorage.setItem(entry.key, entry.value), { key, value });
 }

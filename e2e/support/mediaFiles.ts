@@ -18,7 +18,7 @@ const MIME_TYPE_BY_EXTENSION: Record<string, string> = {
 export function readMediaFixture(fileName: string) {
     return {
         name: fileName,
-        mimeType: MIME_TYPE_BY_EXTENSION[path.extname(fileName).toLowerCase()],
+        mimeType: MIME_TYPE_BY_EXTENSION[path.extname(fileName).toLowerCase()] ?? "application/octet-stream",
         buffer: fs.readFileSync(path.join(FIXTURE_DIRECTORY, fileName)),
     };
 }

@@ -10,21 +10,37 @@ const SEED_FILES = [
     { extension: ".m4a", fileName: "voice-1s.wav" },
 ];
 
-/** Writes a small file of the matching type to each of `mediaPaths` in the preview's file store. */
+interface SeedFile {
+    paths: string[];
+    mimeType: string;
+    buffer: Buffer;
+}
+
+/** Writes the content of each file to all of its `paths` in the preview's file store. */
+export async function seedFiles(page: Page, files: SeedFile[]) {
+    const entries = files.map(({ paths, mimeType, buffer }) => ({
+        urls: paths.map((path) => FILE_URL_PREFIX + encodeURI(path)),
+        mimeType,
+        base64: buffer.toString("base64"),
+    }));
+    await page.evaluate(writeCacheEntries, entries);
+}
+
+/** Writes a small file of the matching type to each of `mediaPaths`. */
 export async function seedMedia(page: Page, mediaPaths: string[]) {
-    for (const { extension, fileName } of SEED_FILES) {
-        const urls = mediaPaths
-            .filter((path) => path.endsWith(extension))
-            .map((path) => FILE_URL_PREFIX + encodeURI(path));
-        const { mimeType, buffer } = readMediaFixture(fileName);
-        const dataUrl = `data:${mimeType};base64,${buffer.toString("base64")}`;
-        await page.evaluate(writeCacheEntries, { urls, dataUrl });
-    }
+    const files = SEED_FILES.map(({ extension, fileName }) => ({
+        ...readMediaFixture(fileName),
+        paths: mediaPaths.filter((path) => path.endsWith(extension)),
+    }));
+    await seedFiles(page, files);
 }
 
 /** Runs in the page. */
-async function writeCacheEntries({ urls, dataUrl }: { urls: string[]; dataUrl: string }) {
+async function writeCacheEntries(entries: { urls: string[]; mimeType: string; base64: string }[]) {
     const cache = await caches.open("media");
-    const blob = await (await fetch(dataUrl)).blob();
-    await Promise.all(urls.map((url) => cache.put(url, new Response(blob))));
+    const writes = entries.flatMap(({ urls, mimeType, base64 }) => {
+        const blob = new Blob([Uint8Array.from(atob(base64), (byte) => byte.charCodeAt(0))], { type: mimeType });
+        return urls.map((url) => cache.put(url, new Response(blob)));
+    });
+    await Promise.all(writes);
 }

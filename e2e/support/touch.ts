@@ -39,7 +39,7 @@ export async function doubleTap(page: Page, target: TouchTarget) {
 /** Moves a finger from `target` by `dx` and `dy` pixels. A vertical swipe scrolls. */
 export async function swipe(page: Page, target: TouchTarget, { dx = 0, dy = 0 }) {
     const start = await getStablePoint(target);
-    const [firstPoint, ...remainingPoints] = interpolatePoints(start, { x: start.x + dx, y: start.y + dy });
+    const [firstPoint = start, ...remainingPoints] = interpolatePoints(start, { x: start.x + dx, y: start.y + dy });
     const touchscreen = await createTouchscreen(page);
     await Promise.all([
         touchscreen.pressFinger(PRIMARY_FINGER_ID, start),
