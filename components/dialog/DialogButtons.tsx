@@ -25,7 +25,8 @@ export function DialogButtons({
     const buttonClass = "min-w-[45%] max-w-full grow";
 
     return (
-        <View className="flex-row flex-wrap gap-3 px-5 pb-5">
+        // Margins, because Yoga would include padding in the width of which a button needs 45%, and always wrap.
+        <View className="mx-5 mb-5 flex-row flex-wrap gap-3">
             {onCancel && (
                 <Button
                     label={cancelLabel ?? t("common.cancel")}

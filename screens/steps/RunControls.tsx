@@ -7,9 +7,10 @@ import { useSinglePress } from "@/hooks/useSinglePress";
 import { useActions, useStepRun } from "@/hooks/useStores";
 import { MAX_CONTROL_FONT_SCALE } from "./stepMetrics";
 
+/** Flex ratios would make Finished too narrow, because Yoga divides only the width beyond the minimum widths. */
 const VARIANTS = {
-    primary: { className: "flex-[2.4] flex-row gap-2 bg-success", color: "white", iconSize: 28, textVariant: "title3" },
-    secondary: { className: "flex-1 bg-accentTint", color: "accent", iconSize: 24, textVariant: "footnote" },
+    primary: { className: "flex-1 flex-row gap-2 bg-success", color: "white", iconSize: 28, textVariant: "title3" },
+    secondary: { className: "w-[22%] bg-accentTint", color: "accent", iconSize: 24, textVariant: "footnote" },
 } as const;
 
 interface RunButtonProps {
