@@ -1,9 +1,10 @@
 import { useCallback, useEffect, useMemo, useRef, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, useWindowDimensions, View, type NativeScrollEvent, type NativeSyntheticEvent } from "react-native";
+import { Platform, ScrollView, View, type NativeScrollEvent, type NativeSyntheticEvent } from "react-native";
 import Animated, { useAnimatedStyle, useReducedMotion, withTiming } from "react-native-reanimated";
 import type { Rect } from "@/components/drag/geometry";
 import { recordScrollOffset, type ScrollControl } from "@/components/drag/scrollControl";
+import { useFontScale } from "@/hooks/useFontScale";
 import type { Page } from "@/models/page";
 import { colors } from "@/theme/colors";
 import { ANIMATION_DURATION_MS } from "@/theme/metrics";
@@ -31,7 +32,7 @@ function Underline({ x, width }: { x: number; width: number }) {
 
 /** The height of PageTabs, which holds one line at the system text size. Drags compute their geometry from it. */
 export function usePageTabsHeight(): number {
-    const { fontScale } = useWindowDimensions();
+    const fontScale = useFontScale();
     return Math.max(MIN_HEIGHT, Math.ceil(LABEL_LINE_HEIGHT * fontScale) + 2 * STRIP_PADDING);
 }
 
@@ -106,7 +107,9 @@ export function PageTabs({ pages, selectedIndex, drop, onPageSelect }: PageTabsP
             >
                 {drop?.highlight}
                 <View
-                    role="tablist"
+                    // iOS has no tab role. VoiceOver reads the children of a "tabbar" view as tabs.
+                    accessibilityRole={Platform.OS === "ios" ? "tabbar" : "tablist"}
+                    collapsable={false}
                     aria-label={t("common.pages")}
                     className="flex-row"
                     style={{ paddingHorizontal: STRIP_PADDING }}

@@ -4,6 +4,7 @@ import { TextInput, View } from "react-native";
 import { IconButton } from "@/components/button/IconButton";
 import { Icon } from "@/components/icon/Icon";
 import { colors } from "@/theme/colors";
+import { MAX_FONT_SCALE } from "@/theme/metrics";
 
 interface SearchFieldProps {
     label: string;
@@ -34,6 +35,7 @@ export function SearchField({ label, query, autoFocus, onQueryChange }: SearchFi
                 autoFocus={autoFocus}
                 autoCapitalize="none"
                 returnKeyType="search"
+                maxFontSizeMultiplier={MAX_FONT_SCALE}
                 disableFullscreenUI
                 onChangeText={onQueryChange}
                 className="min-h-12 min-w-0 flex-1 text-[17px] text-text"

@@ -3,6 +3,7 @@ import { TextInput, View, type TextInputProps } from "react-native";
 import { AppText } from "@/components/text/AppText";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { colors } from "@/theme/colors";
+import { MAX_FONT_SCALE } from "@/theme/metrics";
 
 /** `value` and `maxLength` are excluded because both disturb Japanese text composition on iOS. */
 export interface TextFieldProps extends Omit<TextInputProps, "value" | "maxLength"> {
@@ -26,6 +27,7 @@ export function TextField({ label, isLabelHidden, errorMessage, ...inputProps }:
             <TextInput
                 aria-label={label}
                 placeholderTextColor={colors.secondaryText}
+                maxFontSizeMultiplier={MAX_FONT_SCALE}
                 disableFullscreenUI
                 className={`min-h-12 rounded-card border bg-background px-3 py-2 text-[17px] text-text ${errorMessage ? "border-danger" : "border-separator"}`}
                 {...inputProps}

@@ -31,9 +31,7 @@ export function NumberPad({ isDisabled, onDigitPress, onDeletePress }: NumberPad
                 onPress={() => onDigitPress(digit)}
                 className={`${KEY_CLASS} bg-background`}
             >
-                <AppText variant="title1" maxFontSizeMultiplier={2}>
-                    {digit}
-                </AppText>
+                <AppText variant="title1">{digit}</AppText>
             </Pressable>
         );
     }

@@ -1,8 +1,9 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import Animated, { useAnimatedStyle, type SharedValue } from "react-native-reanimated";
 import { Icon } from "@/components/icon/Icon";
 import { AppText } from "@/components/text/AppText";
+import { useFontScale } from "@/hooks/useFontScale";
 import type { GalleryTarget, Pad } from "./dropTarget";
 
 /** At a larger size the pads would cover most of the grid. */
@@ -29,7 +30,7 @@ const PAD_STYLES = {
 } as const;
 
 export function usePadHeight(): number {
-    const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+    const fontScale = useFontScale(MAX_FONT_SCALE);
     return Math.ceil(BASE_HEIGHT * Math.max(1, fontScale));
 }
 

@@ -1,8 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { Pressable, useWindowDimensions, View } from "react-native";
+import { Pressable, View } from "react-native";
 import { Icon, type IconName } from "@/components/icon/Icon";
 import { AppText } from "@/components/text/AppText";
+import { useFontScale } from "@/hooks/useFontScale";
 import { MAX_STEP_COUNT } from "@/constants/limits";
 import { useSetting, useStores } from "@/hooks/useStores";
 import type { StepSet } from "@/models/stepSet";
@@ -13,7 +14,7 @@ const MAX_FONT_SCALE = 1.3;
 const BASE_HEIGHT = 60;
 
 export function useActionBarHeight(): number {
-    const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+    const fontScale = useFontScale(MAX_FONT_SCALE);
     return Math.ceil(BASE_HEIGHT * Math.max(1, fontScale));
 }
 
