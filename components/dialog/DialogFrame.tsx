@@ -1,9 +1,10 @@
 import type { ReactNode } from "react";
-import { Pressable, ScrollView, View } from "react-native";
+import { Pressable, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { FormScrollView } from "@/components/layout/FormScrollView";
 import { AppText } from "@/components/text/AppText";
-import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useHardwareBack } from "@/hooks/useHardwareBack";
+import { useScreenReaderFocus } from "@/hooks/useScreenReaderFocus";
 import { GUTTER } from "@/theme/metrics";
 
 interface DialogFrameProps {
@@ -17,8 +18,8 @@ interface DialogFrameProps {
 
 export function DialogFrame({ title, message, isSheet, onCancel, children }: DialogFrameProps) {
     const insets = useSafeAreaInsets();
+    const titleRef = useScreenReaderFocus();
     useHardwareBack(onCancel);
-    useAnnouncement(title);
 
     return (
         <View
@@ -37,9 +38,9 @@ export function DialogFrame({ title, message, isSheet, onCancel, children }: Dia
                 onPress={isSheet ? onCancel : undefined}
             />
             <View className="w-full max-w-dialog shrink overflow-hidden rounded-sheet bg-surface">
-                <ScrollView bounces={false} keyboardShouldPersistTaps="handled">
+                <FormScrollView bounces={false}>
                     <View className="gap-2 px-5 pb-4 pt-5">
-                        <AppText role="heading" variant="title3" className="text-center">
+                        <AppText ref={titleRef} accessible role="heading" variant="title3" className="text-center">
                             {title}
                         </AppText>
                         {message !== undefined && (
@@ -49,7 +50,7 @@ export function DialogFrame({ title, message, isSheet, onCancel, children }: Dia
                         )}
                     </View>
                     {children}
-                </ScrollView>
+                </FormScrollView>
             </View>
         </View>
     );

@@ -1,10 +1,14 @@
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { I18nextProvider } from "react-i18next";
+import { AccessibilityInfo } from "react-native";
 import { Button } from "@/components/button/Button";
 import { createI18n } from "@/locales/createI18n";
 import { pressHardwareBack } from "@/test/helpers/deviceEvents";
 import { pressButton, typeText } from "@/test/helpers/interactions";
+import { advanceTime } from "@/test/helpers/renderApp";
 import { DialogProvider, useDialogs } from "./DialogProvider";
+
+const FRAME_DURATION_MS = 16;
 
 async function openDialog(showDialog) {
     function OpenButton() {
@@ -32,6 +36,13 @@ describe("confirmation", () => {
     it("hides the screen below it from screen readers", async () => {
         await openConfirmation();
         expect(screen.queryByRole("button", { name: "Open" })).toBeNull();
+    });
+
+    it("moves the focus of a screen reader to its title", async () => {
+        await openConfirmation();
+        await advanceTime(FRAME_DURATION_MS);
+        const [element, eventType] = AccessibilityInfo.sendAccessibilityEvent.mock.lastCall;
+        expect([element.props.children, eventType]).toEqual(["Sure?", "focus"]);
     });
 
     it("confirms once when the button is pressed twice before a render", async () => {

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
-import { ScrollView, View } from "react-native";
+import { View } from "react-native";
+import { FormScrollView } from "@/components/layout/FormScrollView";
 
 interface DraftScrollViewProps {
     /** Blocks touches. Set it during a save, which would not include a change made meanwhile. */
@@ -9,7 +10,7 @@ interface DraftScrollViewProps {
 
 export function DraftScrollView({ isDisabled, children }: DraftScrollViewProps) {
     return (
-        <ScrollView contentContainerClassName="items-center p-4" keyboardShouldPersistTaps="handled">
+        <FormScrollView contentContainerClassName="items-center p-4">
             <View
                 // A change of `pointerEvents` would otherwise reparent the native inputs, which ends their focus.
                 collapsable={false}
@@ -18,6 +19,6 @@ export function DraftScrollView({ isDisabled, children }: DraftScrollViewProps) 
             >
                 {children}
             </View>
-        </ScrollView>
+        </FormScrollView>
     );
 }
