@@ -4,7 +4,7 @@ import { createFakeServices } from "@/test/fakes/fakeServices";
 import { buildCard, buildDatabase, buildStepSet } from "@/test/helpers/builders";
 import { openNewCard, openStoredCard, pickFromAlbum, recordVoice, saveCard } from "@/test/helpers/cardEditor";
 import { pressButton, typeText } from "@/test/helpers/interactions";
-import { createPickedPhoto, deferNextCall, getDraftFileContents } from "@/test/helpers/pickedMedia";
+import { createPickedMovie, createPickedPhoto, deferNextCall, getDraftFileContents } from "@/test/helpers/pickedMedia";
 import { readStoredData, relaunchApp, renderApp } from "@/test/helpers/renderApp";
 import { openStepsFromPhotos, pickPhotos } from "@/test/helpers/stepsFromPhotos";
 
@@ -24,7 +24,20 @@ async function openVoicedDraft() {
     return services;
 }
 
+async function discardDraft() {
+    await pressButton("Cancel");
+    await pressButton("Discard");
+}
+
 describe("the card editor", () => {
+    it("keeps a recording through two launches that end with the editor open", async () => {
+        const services = await openVoicedDraft();
+        await relaunchApp(services);
+        await relaunchApp(services);
+        const card = await saveCard(services);
+        expect(services.fileStore.files.get(card.voicePath)).toBe("recording");
+    });
+
     it("reopens with the draft when the camera was cancelled", async () => {
         const services = await openVoicedDraft();
         await relaunchDuringCapture(services, []);
@@ -61,8 +74,7 @@ describe("the card editor", () => {
     it("deletes the recovered files on Discard", async () => {
         const services = await openVoicedDraft();
         await relaunchDuringCapture(services);
-        await pressButton("Cancel");
-        await pressButton("Discard");
+        await discardDraft();
         expect(getDraftFileContents(services)).toEqual([]);
     });
 });
@@ -80,6 +92,27 @@ describe("Steps from photos", () => {
         ]);
     });
 
+    it("keeps the imported photos when the app ends during the import of a later file", async () => {
+        const services = await openStepsFromPhotos();
+        deferNextCall(services.imageProcessor.createMovieThumbnail);
+        await pickFromAlbum(services, [
+            createPickedPhoto(services),
+            createPickedPhoto(services),
+            createPickedMovie(services),
+        ]);
+        await relaunchApp(services);
+        expect(screen.getByText("2 cards")).toBeOnTheScreen();
+    });
+
+    it("does not restore a removed step", async () => {
+        const services = await openStepsFromPhotos();
+        await pickPhotos(services, 3);
+        await pressButton("Remove step 1");
+        await pressButton("Remove");
+        await relaunchApp(services);
+        expect(screen.getByText("2 cards")).toBeOnTheScreen();
+    });
+
     it("opens the recovered step set after Save", async () => {
         const services = await openStepsFromPhotos();
         await relaunchDuringCapture(services);
@@ -90,11 +123,19 @@ describe("Steps from photos", () => {
 
 describe("a launch starts on Top", () => {
     it.each([
-        ["a pick that returned", pickFromAlbum],
-        ["an earlier recovery", relaunchDuringCapture],
-    ])("after %s", async (_event, openPicker) => {
-        const services = await openNewCard();
-        await openPicker(services);
+        ["card editor", openNewCard],
+        ["Steps from photos", openStepsFromPhotos],
+    ])("after an untouched %s", async (_screenName, openForm) => {
+        await relaunchApp(await openForm());
+        expect(screen.getByRole("button", { name: "Help" })).toBeOnTheScreen();
+    });
+
+    it.each([
+        ["Save", saveCard],
+        ["Discard", discardDraft],
+    ])("after %s", async (_buttonName, closeEditor) => {
+        const services = await openVoicedDraft();
+        await closeEditor(services);
         await relaunchApp(services);
         expect(screen.getByRole("button", { name: "Help" })).toBeOnTheScreen();
     });

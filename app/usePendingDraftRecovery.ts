@@ -20,10 +20,7 @@ function openDraft(navigation: Navigation, draft: PendingDraft): void {
     navigation.navigate("CardEditor", { cardId, appendToStepSetId, recoveredValues: values });
 }
 
-/**
- * Android can end the app while the camera or the album is open. Returns a function, to call once navigation is ready,
- * that reopens the form which was stored before the picker opened.
- */
+/** Returns a function, to call once navigation is ready, that reopens the form which the previous launch left unsaved. */
 export function usePendingDraftRecovery(navigation: Navigation): () => Promise<void> {
     const { loadPendingDraft, clearPendingDraft } = useActions();
 

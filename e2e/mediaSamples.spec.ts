@@ -112,11 +112,11 @@ test("movie-rotated.MOV is portrait on the card and in the close-up", async ({ p
 });
 
 for (const [fileName, expectedMessage] of Object.entries(REFUSED_SAMPLES)) {
-    test(`${fileName} is refused, and leaves the draft intact and no file`, async ({ page }) => {
+    test(`${fileName} is refused, and leaves the draft intact and no media file`, async ({ page }) => {
         await pickFromAlbum(page, fileName);
 
         await expect(page.getByText(expectedMessage)).toBeVisible();
         await expect(page.getByRole("textbox", { name: "Name" })).toHaveValue("Sample");
-        expect(await listStoredFiles(page, "drafts")).toEqual([]);
+        expect(await listStoredFiles(page, "drafts")).toEqual(["drafts/pending.json"]);
     });
 }

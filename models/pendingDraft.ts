@@ -1,8 +1,10 @@
 import * as z from "zod/mini";
+import { getMediaPaths } from "./card";
 import { cardFormValuesSchema } from "./cardForm";
 import { manualFormValuesSchema } from "./manualForm";
+import { getVisualPaths } from "./visual";
 
-/** A form that is stored while the camera or the album is open, because Android can end the app meanwhile. */
+/** An unsaved form. It is stored because the system can end the app, and a camera photo has no other copy. */
 export const pendingDraftSchema = z.discriminatedUnion("type", [
     z.object({
         type: z.literal("card"),
@@ -14,3 +16,8 @@ export const pendingDraftSchema = z.discriminatedUnion("type", [
 ]);
 
 export type PendingDraft = z.infer<typeof pendingDraftSchema>;
+
+export function getDraftMediaPaths({ type, values }: PendingDraft): string[] {
+    if (type === "manual") return values.steps.flatMap((step) => getVisualPaths(step.visual));
+    return getMediaPaths({ ...values.visual, voicePath: values.voicePath });
+}

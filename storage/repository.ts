@@ -71,6 +71,10 @@ export function createRepository(
         staleDraftPaths = await listStaleDraftFiles(fileStore);
     }
 
+    function clearPendingDraft(): Promise<void> {
+        return fileStore.deleteFile(PENDING_DRAFT_PATH);
+    }
+
     /** Idempotent. Whatever can refer to a media file is deleted before that file. */
     async function finishReset(): Promise<void> {
         await database.replaceSnapshots();
@@ -123,15 +127,18 @@ export function createRepository(
             await finishReset();
         }),
 
-        commitDraftFiles: withMutex((cards: DraftCard[], applyDrafts: ApplyDrafts) =>
-            moveDraftFiles(fileStore, cards, mediaFiles.reserveMediaPath, applyDrafts),
-        ),
+        commitDraftFiles: withMutex(async (cards: DraftCard[], applyDrafts: ApplyDrafts) => {
+            const isApplied = await moveDraftFiles(fileStore, cards, mediaFiles.reserveMediaPath, applyDrafts);
+            // The pending draft refers to the old paths.
+            if (isApplied) await logRejection("clearPendingDraft", clearPendingDraft());
+            return isApplied;
+        }),
         deleteDraftFiles: withMutex((paths: string[]) => deleteFiles(fileStore, paths.filter(isDraftPath))),
         deleteStaleDraftFiles: withMutex(() => deleteFiles(fileStore, staleDraftPaths.splice(0))),
 
         savePendingDraft: withMutex((draft: unknown) => fileStore.writeText(PENDING_DRAFT_PATH, JSON.stringify(draft))),
         loadPendingDraft: withMutex(() => readPendingDraft(fileStore)),
-        clearPendingDraft: withMutex(() => fileStore.deleteFile(PENDING_DRAFT_PATH)),
+        clearPendingDraft: withMutex(clearPendingDraft),
     };
 }
 

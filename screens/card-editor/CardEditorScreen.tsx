@@ -6,9 +6,8 @@ import { DraftScrollView } from "@/components/draft/DraftScrollView";
 import { useCloseWhenLocked } from "@/components/draft/useCloseWhenLocked";
 import { Screen } from "@/components/layout/Screen";
 import { useCooldown } from "@/hooks/useCooldown";
-import { useDraftFiles } from "@/hooks/useDraftFiles";
+import { useDraftStorage } from "@/hooks/useDraftStorage";
 import { useIsWideLayout } from "@/hooks/useIsWideLayout";
-import { getMediaPaths } from "@/models/card";
 import type { CatalogImage } from "@/models/imageCatalog";
 import { CardPreview } from "./CardPreview";
 import { DeleteCardButton } from "./DeleteCardButton";
@@ -24,7 +23,9 @@ import { VisualField } from "./VisualField";
 import { VoiceField } from "./VoiceField";
 
 export function CardEditorScreen({ route }: { route: { params?: CardEditorParams } }) {
-    const params = route.params ?? {};
+    // A second tap during the transition replaces `route.params`, and Save would overwrite that card with this form.
+    const [params] = useState(route.params ?? {});
+    const { cardId, appendToStepSetId } = params;
     const { t } = useTranslation();
     const isWideLayout = useIsWideLayout();
     const [isImageLibraryOpen, setIsImageLibraryOpen] = useState(false);
@@ -32,11 +33,10 @@ export function CardEditorScreen({ route }: { route: { params?: CardEditorParams
 
     const form = useCardForm(params);
     const { isDirty, isSubmitting } = form.formState;
-    const { visual, voicePath } = form.getValues();
-    const registerDraftFiles = useDraftFiles(getMediaPaths({ ...visual, voicePath }));
-    const voiceField = useVoiceField(form, registerDraftFiles);
+    const draftStorage = useDraftStorage(form, (values) => ({ type: "card", cardId, appendToStepSetId, values }));
+    const voiceField = useVoiceField(form, draftStorage.registerDraftFiles);
     const { recorder } = voiceField;
-    const visualField = useVisualField({ form, params, recorder, registerDraftFiles });
+    const visualField = useVisualField({ form, params, recorder, draftStorage });
     const saveCard = useSaveCard(form, params, recorder);
     useCloseWhenLocked("cardEditLock");
 
@@ -64,7 +64,7 @@ export function CardEditorScreen({ route }: { route: { params?: CardEditorParams
     return (
         <Screen insetEdges={["bottom"]}>
             <DraftHeader
-                title={t(params.cardId ? "cardEditor.editTitle" : "cardEditor.createTitle")}
+                title={t(cardId ? "cardEditor.editTitle" : "cardEditor.createTitle")}
                 hasChanges={hasChanges}
                 canCancel={!isSubmitting && !isInCooldown}
                 canSave={!isSubmitting && !isImporting}
@@ -85,7 +85,7 @@ export function CardEditorScreen({ route }: { route: { params?: CardEditorParams
                         <VoiceField control={form.control} isDisabled={isImporting} {...voiceField} />
                         <PagesField control={form.control} />
                         <TimerField control={form.control} />
-                        {params.cardId !== undefined && <DeleteCardButton cardId={params.cardId} />}
+                        {cardId !== undefined && <DeleteCardButton cardId={cardId} />}
                     </View>
                 </View>
             </DraftScrollView>

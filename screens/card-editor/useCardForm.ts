@@ -9,7 +9,7 @@ export type CardEditorParams = {
     cardId?: string;
     /** The step set that receives the new card as its last step. */
     appendToStepSetId?: string;
-    /** The draft of a launch that Android ended while the camera or the album was open. */
+    /** The draft that was open when the previous launch ended. */
     recoveredValues?: CardFormValues;
 };
 

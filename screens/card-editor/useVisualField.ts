@@ -1,4 +1,5 @@
 import { useEffect, useEffectEvent, useRef, useState } from "react";
+import type { DraftStorage } from "@/hooks/useDraftStorage";
 import { useMediaPicker, type PickerRequest } from "@/hooks/useMediaPicker";
 import { useSinglePress } from "@/hooks/useSinglePress";
 import { useSetting, useStores } from "@/hooks/useStores";
@@ -13,14 +14,14 @@ interface VisualFieldOptions {
     form: CardForm;
     params: CardEditorParams;
     recorder: Recorder;
-    registerDraftFiles: (paths: string[]) => void;
+    draftStorage: DraftStorage;
 }
 
-export function useVisualField({ form, params, recorder, registerDraftFiles }: VisualFieldOptions) {
-    const { cardId, appendToStepSetId, recoveredValues } = params;
+export function useVisualField({ form, params, recorder, draftStorage }: VisualFieldOptions) {
+    const { recoveredValues } = params;
     const { actions, reportError } = useStores();
     const cardLanguage = useSetting("cardLanguage");
-    const pickMedia = useMediaPicker();
+    const pickMedia = useMediaPicker(draftStorage.storeDraft);
     const [isImporting, setIsImporting] = useState(false);
     const lastSelectedImage = useRef<CatalogImage>(null);
 
@@ -36,15 +37,10 @@ export function useVisualField({ form, params, recorder, registerDraftFiles }: V
         setIsImporting(true);
         try {
             await recorder.stopRecording();
-            const [media] = await pickMedia(request, {
-                type: "card",
-                cardId,
-                appendToStepSetId,
-                values: form.getValues(),
-            });
+            const [media] = await pickMedia(request);
             if (!media) return;
             const visual = await actions.importVisual(media);
-            registerDraftFiles(getVisualPaths(visual));
+            draftStorage.registerDraftFiles(getVisualPaths(visual));
             replaceVisual(source, visual);
         } catch (error) {
             reportError(error);

@@ -9,6 +9,7 @@ import { FormTextField } from "@/components/input/FormTextField";
 import { EmptyState } from "@/components/layout/EmptyState";
 import { Screen } from "@/components/layout/Screen";
 import { MAX_STEP_COUNT, MAX_STEP_SET_NAME_LENGTH } from "@/constants/limits";
+import { useDraftStorage } from "@/hooks/useDraftStorage";
 import { manualFormSchema, type ManualFormValues } from "@/models/manualForm";
 import { ImportControls } from "./ImportControls";
 import { ImportProgressBar } from "./ImportProgressBar";
@@ -20,7 +21,7 @@ import { useStepImport } from "./useStepImport";
 const EMPTY_VALUES: ManualFormValues = { name: "", steps: [] };
 
 export type StepsFromPhotosParams = {
-    /** The draft of a launch that Android ended while the camera or the album was open. */
+    /** The draft that was open when the previous launch ended. */
     recoveredValues: ManualFormValues;
 };
 
@@ -29,7 +30,9 @@ export function StepsFromPhotosScreen({ route }: { route: { params?: StepsFromPh
     const recoveredValues = route.params?.recoveredValues;
     const form = useForm({ defaultValues: recoveredValues ?? EMPTY_VALUES, resolver: zodResolver(manualFormSchema) });
     const { fields, append, move, remove } = useFieldArray({ control: form.control, name: "steps" });
+    const draftStorage = useDraftStorage(form, (values) => ({ type: "manual", values }));
     const stepImport = useStepImport({
+        draftStorage,
         isRecovered: recoveredValues !== undefined,
         getValues: form.getValues,
         onVisualImported: (visual) => append({ name: "", visual }, { shouldFocus: false }),

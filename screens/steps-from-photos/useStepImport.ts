@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { MAX_STEP_COUNT } from "@/constants/limits";
-import { useDraftFiles } from "@/hooks/useDraftFiles";
+import type { DraftStorage } from "@/hooks/useDraftStorage";
 import { useMediaPicker, type PickerRequest } from "@/hooks/useMediaPicker";
 import { useSinglePress } from "@/hooks/useSinglePress";
 import { useStores } from "@/hooks/useStores";
@@ -26,6 +26,7 @@ export interface RefusedFile {
 }
 
 interface StepImportOptions {
+    draftStorage: DraftStorage;
     /** Imports the result of the pick that the previous launch started. */
     isRecovered: boolean;
     getValues: () => ManualFormValues;
@@ -33,10 +34,9 @@ interface StepImportOptions {
 }
 
 /** Imports picked files in order. A refused file or a cancellation keeps the files that are already imported. */
-export function useStepImport({ isRecovered, getValues, onVisualImported }: StepImportOptions) {
+export function useStepImport({ draftStorage, isRecovered, getValues, onVisualImported }: StepImportOptions) {
     const { services, actions, reportError } = useStores();
-    const pickMedia = useMediaPicker();
-    const registerDraftFiles = useDraftFiles(getValues().steps.flatMap((step) => getVisualPaths(step.visual)));
+    const pickMedia = useMediaPicker(draftStorage.storeDraft);
     const [isBusy, setIsBusy] = useState(false);
     const [progress, setProgress] = useState<ImportProgress | null>(null);
     const [refusedFiles, setRefusedFiles] = useState<RefusedFile[]>([]);
@@ -49,7 +49,7 @@ export function useStepImport({ isRecovered, getValues, onVisualImported }: Step
     async function importFile(media: PickedMedia, fileNumber: number): Promise<void> {
         try {
             const visual = await actions.importVisual(media);
-            registerDraftFiles(getVisualPaths(visual));
+            draftStorage.registerDraftFiles(getVisualPaths(visual));
             onVisualImported(visual);
         } catch (error) {
             logFailure("importVisual", error);
@@ -60,7 +60,7 @@ export function useStepImport({ isRecovered, getValues, onVisualImported }: Step
 
     /** Resolves to false when nothing was picked. */
     async function pickAndImport(request: PickerRequest): Promise<boolean> {
-        const files = await pickMedia(request, { type: "manual", values: getValues() });
+        const files = await pickMedia(request);
         for (const [index, media] of files.entries()) {
             if (isCancelled.current || getRemainingCapacity() <= 0) {
                 await logRejection("deleteTemporaryFile", services.fileStore.deleteTemporaryFile(media.temporaryUri));

@@ -3,8 +3,8 @@ import { MAX_DATABASE_BYTES } from "@/constants/limits";
 import { buildCard, buildDatabase, buildPage, buildStepSet, buildVoicedCard, getIds } from "@/test/helpers/builders";
 import { openNewCard, openStoredCard, saveCard } from "@/test/helpers/cardEditor";
 import { setAppState } from "@/test/helpers/deviceEvents";
-import { getTileNames, openGallery } from "@/test/helpers/gallery";
-import { pressButton, typeText } from "@/test/helpers/interactions";
+import { doubleTapCard, getTileNames, openGallery } from "@/test/helpers/gallery";
+import { performAccessibilityAction, pressButton, typeText } from "@/test/helpers/interactions";
 import { advanceTime, readStoredData } from "@/test/helpers/renderApp";
 import { chooseStepSetAction, openSaveView } from "@/test/helpers/savedSteps";
 import { buildStepsDatabase, openSteps } from "@/test/helpers/steps";
@@ -104,6 +104,15 @@ describe("a double tap", () => {
         await doubleTapButton("Wash hands");
         expect((await readStoredData(services, "database")).stepSets).toHaveLength(3);
     });
+});
+
+it("leaves a card unchanged that is tapped while the editor of another card opens", async () => {
+    const cards = [buildVoicedCard("Soap"), buildVoicedCard("Towel")];
+    const services = await openGallery({ database: buildDatabase({ cards }) });
+    const secondTile = screen.getByRole("button", { name: "Towel" });
+    await doubleTapCard("Soap");
+    await performAccessibilityAction(secondTile, "Edit");
+    expect(await saveCard(services)).toEqual(cards[1]);
 });
 
 it.each([

@@ -1,3 +1,4 @@
+import { isDraftPath, PENDING_DRAFT_PATH } from "@/storage/draftFiles";
 import { createTemporaryFile } from "@/test/fakes/fakeServices";
 
 /** Adds a temporary file, whose content is `fileName`, and returns it as the picker would. */
@@ -21,5 +22,7 @@ export function deferNextCall(mock) {
 }
 
 export function getDraftFileContents(services) {
-    return [...services.fileStore.files].filter(([path]) => path.startsWith("drafts/")).map(([, content]) => content);
+    return [...services.fileStore.files]
+        .filter(([path]) => isDraftPath(path) && path !== PENDING_DRAFT_PATH)
+        .map(([, content]) => content);
 }
