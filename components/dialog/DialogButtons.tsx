@@ -25,23 +25,25 @@ export function DialogButtons({
     const buttonClass = "min-w-[45%] max-w-full grow";
 
     return (
-        // Margins, because Yoga would include padding in the width of which a button needs 45%, and always wrap.
-        <View className="mx-5 mb-5 flex-row flex-wrap gap-3">
-            {onCancel && (
+        // The padding is outside the row, because Yoga resolves the buttons' percentages against the row's parent.
+        <View className="px-5 pb-5">
+            <View className="flex-row flex-wrap gap-3">
+                {onCancel && (
+                    <Button
+                        label={cancelLabel ?? t("common.cancel")}
+                        variant="tinted"
+                        className={buttonClass}
+                        onPress={onCancel}
+                    />
+                )}
                 <Button
-                    label={cancelLabel ?? t("common.cancel")}
-                    variant="tinted"
+                    label={confirmLabel}
+                    variant={isDestructive ? "destructive" : "filled"}
                     className={buttonClass}
-                    onPress={onCancel}
+                    isDisabled={isConfirmDisabled}
+                    onPress={onConfirm}
                 />
-            )}
-            <Button
-                label={confirmLabel}
-                variant={isDestructive ? "destructive" : "filled"}
-                className={buttonClass}
-                isDisabled={isConfirmDisabled}
-                onPress={onConfirm}
-            />
+            </View>
         </View>
     );
 }
