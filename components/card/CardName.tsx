@@ -17,18 +17,21 @@ interface CardNameProps {
 /** A long name shrinks to fit, and is truncated only when it would become too small to read. */
 export function CardName({ name, width, height, maxFontSize }: CardNameProps) {
     const minFontSize = Math.max(MIN_FONT_SIZE, Math.floor(maxFontSize * MIN_FONT_RATIO));
-    const { fontSize } = fitText(name, { width, height, minFontSize, maxFontSize });
+    const { fontSize, lines } = fitText(name, { width, height, minFontSize, maxFontSize });
     const lineHeight = fontSize * LINE_HEIGHT_EM;
+    const maxLineCount = Math.floor(height / lineHeight);
+    // The platforms break Japanese after any character, which splits the spaced words that early readers rely on.
+    const canBreakAtSpaces = lines.length <= maxLineCount && lines.join(" ") === name.replace(/\s/g, " ");
 
     return (
         <View className="justify-center" style={{ width, height }}>
             <Text
                 allowFontScaling={false}
-                numberOfLines={Math.floor(height / lineHeight)}
+                numberOfLines={maxLineCount}
                 className="text-center text-text"
                 style={{ fontFamily: CARD_FONT_FAMILY, fontSize, lineHeight }}
             >
-                {name}
+                {canBreakAtSpaces ? lines.join("\n") : name}
             </Text>
         </View>
     );

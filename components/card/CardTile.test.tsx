@@ -39,6 +39,11 @@ async function failImageLoad() {
 }
 
 describe("the name", () => {
+    it("breaks between Japanese words, not inside one", async () => {
+        await renderTile(buildCard("トイレに いきたい"), { width: 114 });
+        expect(screen.getByText("トイレに いきたい").props.children).toBe("トイレに\nいきたい");
+    });
+
     it.each([
         ["top", [CardName, CardVisual]],
         ["bottom", [CardVisual, CardName]],
