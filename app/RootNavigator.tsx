@@ -4,6 +4,7 @@ import { CardEditorScreen } from "@/screens/card-editor/CardEditorScreen";
 import { RecordVoicesScreen } from "@/screens/record-voices/RecordVoicesScreen";
 import { StepsFromPhotosScreen } from "@/screens/steps-from-photos/StepsFromPhotosScreen";
 import { CardViewerScreen } from "@/screens/steps/CardViewerScreen";
+import { DoubleTapGuard } from "./DoubleTapGuard";
 import { useStackOptions } from "./navigationOptions";
 import type { RootStackParamList } from "./routes";
 import { TabNavigator } from "./TabNavigator";
@@ -14,7 +15,12 @@ const Stack = createNativeStackNavigator<RootStackParamList>();
 export function RootNavigator() {
     return (
         <Stack.Navigator screenOptions={useStackOptions()}>
-            <Stack.Screen name="Tabs" component={TabNavigator} options={{ headerShown: false }} />
+            <Stack.Screen
+                name="Tabs"
+                component={TabNavigator}
+                layout={({ children }) => <DoubleTapGuard>{children}</DoubleTapGuard>}
+                options={{ headerShown: false }}
+            />
             <Stack.Screen name="Say" component={SayScreen} options={{ headerShown: false }} />
             <Stack.Screen name="CardViewer" component={CardViewerScreen} options={{ headerShown: false }} />
             <Stack.Screen name="CardEditor" component={CardEditorScreen} />

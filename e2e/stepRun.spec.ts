@@ -2,7 +2,7 @@ import { buildCards, buildDatabase, buildMovieCard, buildStepSet, getIds } from 
 import { expect, test } from "./support/fixtures";
 import { launchApp } from "./support/launchApp";
 import { getPlayCalls } from "./support/playCalls";
-import { createTouchscreen, getPoint, longPress, swipe, tap } from "./support/touch";
+import { createTouchscreen, doubleTap, getPoint, longPress, swipe, tap } from "./support/touch";
 
 const SWIPE_RIGHT = { dx: 140 };
 
@@ -133,4 +133,12 @@ test("a swipe on the large card shows the next step", async ({ page }) => {
     await openSteps(page, buildCards(3), { stepsLayout: "oneStep" });
     await swipe(page, page.getByRole("button", { name: "Now: Card 1" }), SWIPE_RIGHT);
     await expect(page.getByRole("button", { name: "Now: Card 2" })).toBeVisible();
+});
+
+test("a double tap on Back to steps does not press the tab underneath", async ({ page }) => {
+    await openSteps(page, buildCards(3));
+    await completeStep(page, 1);
+    await tap(page, page.getByRole("button", { name: "Say" }));
+    await doubleTap(page, page.getByRole("button", { name: "Back to steps" }));
+    await expect(page.getByText("2 / 3")).toBeVisible();
 });

@@ -1,7 +1,7 @@
 import { useEffect, useState } from "react";
 
 /** Longer than a double tap, and shorter than a one-word recording. */
-const COOLDOWN_MS = 400;
+export const COOLDOWN_MS = 400;
 
 /** For a press that puts another control under the finger. Disabling that control in the cooldown stops a double tap. */
 export function useCooldown() {

@@ -18,9 +18,12 @@ export async function getPoint(target: TouchTarget): Promise<Point> {
     return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
 }
 
-/** Like `getPoint`, but first waits until the element has stopped moving and scrolls it into view. */
+/** Like `getPoint`, but first scrolls the element into view and waits until it is still and accepts touches. */
 export async function getStablePoint(target: TouchTarget): Promise<Point> {
-    if (!("x" in target)) await target.scrollIntoViewIfNeeded();
+    if ("x" in target) return target;
+
+    await target.scrollIntoViewIfNeeded();
+    await target.page().getByTestId("touch-blocker").waitFor({ state: "hidden" });
     return getPoint(target);
 }
 
