@@ -3,6 +3,12 @@ import { getChromiumLaunchOptions } from "./e2e/support/chromium";
 
 const port = Number(process.env.PREVIEW_PORT ?? 9100);
 
+export const PREVIEW_SERVER = {
+    command: `npx expo serve dist/preview --port ${port}`,
+    port,
+    env: { EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },
+};
+
 export default defineConfig({
     testDir: "e2e",
     testMatch: "**/*.spec.ts",
@@ -21,9 +27,5 @@ export default defineConfig({
         screenshot: "only-on-failure",
         launchOptions: getChromiumLaunchOptions(),
     },
-    webServer: {
-        command: `npx expo serve dist/preview --port ${port}`,
-        port,
-        env: { EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },
-    },
+    webServer: PREVIEW_SERVER,
 });
