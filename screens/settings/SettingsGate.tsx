@@ -15,8 +15,9 @@ export function SettingsGate({ children }: { children: ReactNode }) {
     const isUnlocked = useSession((session) => session.isSettingsUnlocked);
     const isLocked = useSetting("settingsLock") && !isUnlocked;
 
+    // The cleanup runs on leaving Settings, and also when the error screen unmounts it.
     useLayoutEffect(() => {
-        if (!isFocused) relockSettings();
+        if (isFocused) return relockSettings;
     }, [isFocused, relockSettings]);
 
     // Going to the background relocks Settings. A dialog that Settings opened would stay above the prompt.

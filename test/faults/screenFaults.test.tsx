@@ -4,9 +4,11 @@ import { buildCard, buildDatabase, buildPage, buildStepSet, buildVoicedCard, get
 import { openNewCard, openStoredCard, saveCard } from "@/test/helpers/cardEditor";
 import { setAppState } from "@/test/helpers/deviceEvents";
 import { doubleTapCard, getTileNames, openGallery } from "@/test/helpers/gallery";
-import { performAccessibilityAction, pressButton, typeText } from "@/test/helpers/interactions";
+import { openTab, performAccessibilityAction, pressButton, typeText } from "@/test/helpers/interactions";
+import { LOCKED_SETTINGS, PASSCODE } from "@/test/helpers/passcode";
 import { advanceTime, readStoredData } from "@/test/helpers/renderApp";
 import { chooseStepSetAction, openSaveView } from "@/test/helpers/savedSteps";
+import { enterPasscode, openSettings } from "@/test/helpers/settings";
 import { buildStepsDatabase, openSteps } from "@/test/helpers/steps";
 
 jest.mock("@/services/logger");
@@ -153,5 +155,28 @@ describe("a pasted card name", () => {
         await typeText("Name", "a".repeat(100_000));
         await pressButton("Save");
         expect(screen.getByText(/40 characters/)).toBeOnTheScreen();
+    });
+});
+
+describe("a render error in unlocked Settings", () => {
+    let spies;
+
+    beforeEach(() => {
+        spies = [
+            jest.spyOn(console, "error").mockImplementation(() => {}),
+            jest.spyOn(require("@/screens/settings/InfoRow"), "InfoRow").mockImplementation(() => {
+                throw new Error("render failed");
+            }),
+        ];
+    });
+    afterEach(() => spies.forEach((spy) => spy.mockRestore()));
+
+    it("locks Settings again", async () => {
+        await openSettings({ settings: LOCKED_SETTINGS });
+        await enterPasscode(PASSCODE);
+        await pressButton(/^About/);
+        await pressButton("Try again");
+        await openTab("Settings");
+        expect(screen.getByText("Enter the passcode")).toBeOnTheScreen();
     });
 });
