@@ -25,6 +25,10 @@ it("uses the same keys and placeholders in English and Japanese", () => {
     expect(Object.fromEntries(listPlaceholders(ja))).toEqual(Object.fromEntries(listPlaceholders(en)));
 });
 
+it("has no kanji in the text that the learner sees in Steps", () => {
+    expect(listStrings(ja.steps).filter(([, text]) => /\p{Script=Han}/u.test(text))).toEqual([]);
+});
+
 describe.each([
     ["en", en],
     ["ja", ja],

@@ -39,6 +39,13 @@ describe("choices", () => {
         expect(await readStoredData(services, "settings")).toMatchObject(expected);
     });
 
+    it("offers 2 to 6 cards per row", async () => {
+        await openSettings();
+        await pressButton("Cards per row, 3");
+        const labels = screen.getAllByRole("radio").map((option) => option.props.accessibilityLabel);
+        expect(labels).toEqual(["2", "3", "4", "5", "6"]);
+    });
+
     it("marks the current option", async () => {
         await openSettings({ settings: { cardsPerRow: 4 } });
         await pressButton("Cards per row, 4");

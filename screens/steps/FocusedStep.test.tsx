@@ -57,6 +57,12 @@ describe("the next step in Now and next", () => {
         expect(screen.getByRole("button", { name: "Now: Soap" })).toBeOnTheScreen();
     });
 
+    it("opens the close-up on a long press", async () => {
+        await openSteps(NOW_AND_NEXT);
+        await longPressElement(screen.getByRole("button", { name: "Next: Rub" }));
+        expect(screen.getByTestId("card-viewer")).toBeOnTheScreen();
+    });
+
     it("is 'All done' during the last step", async () => {
         await openSteps(NOW_AND_NEXT);
         await finishSteps(2);

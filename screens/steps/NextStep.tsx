@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 import { CardThumbnail } from "@/components/card/CardThumbnail";
 import { getAccessibilityActionProps } from "@/components/dialog/menuItem";
+import { LongPressView } from "@/components/gesture/LongPressView";
 import { Icon } from "@/components/icon/Icon";
 import { AppText } from "@/components/text/AppText";
 import { useActions, useCard, usePlayback, useSetting, useStepRun } from "@/hooks/useStores";
@@ -25,7 +26,6 @@ export function NextStep({ cardIds, pictureSize, isColumn }: NextStepProps) {
     const openCardViewer = useOpenCardViewer();
     const cardLanguage = useSetting("cardLanguage");
     const isNameHidden = useSetting("textPosition") === "hidden";
-    const longPressDurationMs = useSetting("longPressDurationMs");
     const index = useStepRun(({ run }) => getNextIndex(run, cardIds.length));
     const card = useCard(index === null ? null : cardIds[index]);
     const isHighlighted = usePlayback(
@@ -68,17 +68,17 @@ export function NextStep({ cardIds, pictureSize, isColumn }: NextStepProps) {
     const openViewerAction = { label: t("steps.closeUp"), onPress: () => openCardViewer(card.id) };
 
     return (
-        <Pressable
-            role="button"
-            aria-label={label}
-            {...getAccessibilityActionProps([openViewerAction])}
-            delayLongPress={longPressDurationMs}
-            onPress={() => playStep(index, { playsMovie: false })}
-            onLongPress={openViewerAction.onPress}
-            className={`active:opacity-60 ${frameClass}`}
-        >
-            <CardThumbnail cardId={card.id} size={pictureSize} className="bg-surface" />
-            {caption}
-        </Pressable>
+        <LongPressView onLongPress={openViewerAction.onPress}>
+            <Pressable
+                role="button"
+                aria-label={label}
+                {...getAccessibilityActionProps([openViewerAction])}
+                onPress={() => playStep(index, { playsMovie: false })}
+                className={`active:opacity-60 ${frameClass}`}
+            >
+                <CardThumbnail cardId={card.id} size={pictureSize} className="bg-surface" />
+                {caption}
+            </Pressable>
+        </LongPressView>
     );
 }

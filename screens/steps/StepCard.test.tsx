@@ -4,7 +4,7 @@ import { buildCard, buildCards, buildDatabase, buildMovieCard, buildStepSet } fr
 import { PHONE_SIZE, TABLET_LANDSCAPE_SIZE } from "@/test/helpers/deviceEvents";
 import { performPan, swipeRight } from "@/test/helpers/gestures";
 import { performAccessibilityAction, pressButton } from "@/test/helpers/interactions";
-import { getPlayedPaths } from "@/test/helpers/renderApp";
+import { advanceTime, getPlayedPaths } from "@/test/helpers/renderApp";
 import { countTileRenders } from "@/test/helpers/renderCounts";
 import { buildStepsDatabase, getStep, longPressElement, openSteps } from "@/test/helpers/steps";
 
@@ -13,6 +13,13 @@ describe("a tap", () => {
         await openSteps();
         await pressButton("Step 2: Rub");
         expect(getStep(2)).toBeSelected();
+    });
+
+    it("leaves a border on the step after its highlight ends", async () => {
+        await openSteps({ settings: { soundOn: false } });
+        await pressButton("Step 2: Rub");
+        await advanceTime(1000);
+        expect(getStep(2)).toContainElement(screen.getByTestId("tile-border"));
     });
 
     it.each([

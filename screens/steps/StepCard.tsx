@@ -2,8 +2,9 @@ import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 import { CardTile } from "@/components/card/CardTile";
 import { getAccessibilityActionProps } from "@/components/dialog/menuItem";
+import { LongPressView } from "@/components/gesture/LongPressView";
 import { SwipeView } from "@/components/gesture/SwipeView";
-import { useActions, useSetting, useStepRun } from "@/hooks/useStores";
+import { useActions, useStepRun } from "@/hooks/useStores";
 import type { Card } from "@/models/card";
 import { getStepTileKey } from "@/stores/stepRunStore";
 import { DoneMark } from "./DoneMark";
@@ -27,7 +28,6 @@ export function StepCard({ card, index, label, width, swipeTestID, showsPlayback
     const { t } = useTranslation();
     const { playAndFocusStep, focusStep, completeStep } = useActions();
     const openCardViewer = useOpenCardViewer();
-    const longPressDurationMs = useSetting("longPressDurationMs");
     const isFocused = useStepRun(({ run }) => run.focusedIndex === index);
     const isDone = useStepRun(({ run }) => run.doneIndexes.includes(index));
 
@@ -49,30 +49,32 @@ export function StepCard({ card, index, label, width, swipeTestID, showsPlayback
             }
             onSwipe={() => (isFocused ? completeStep(index) : focusStep(index))}
         >
-            <Pressable
-                role="button"
-                aria-label={label}
-                accessibilityState={{ selected: isFocused }}
-                {...getAccessibilityActionProps(isFocused ? [completeAction, openViewerAction] : [openViewerAction])}
-                delayLongPress={longPressDurationMs}
-                onPress={() => playAndFocusStep(index)}
-                onLongPress={openViewerAction.onPress}
-                className="active:opacity-80"
-            >
-                <View testID="step-tile" aria-hidden={isDone} style={{ opacity: isDone ? DONE_OPACITY : 1 }}>
-                    <CardTile
-                        card={card}
-                        width={width}
-                        tileKey={showsPlayback ? getStepTileKey(index) : undefined}
-                        isFocused={isFocused}
-                    />
-                </View>
-                {isDone && (
-                    <View testID="done-mark" className="absolute bottom-1/4 right-2">
-                        <DoneMark size={width * DONE_MARK_RATIO} />
+            <LongPressView onLongPress={openViewerAction.onPress}>
+                <Pressable
+                    role="button"
+                    aria-label={label}
+                    accessibilityState={{ selected: isFocused }}
+                    {...getAccessibilityActionProps(
+                        isFocused ? [completeAction, openViewerAction] : [openViewerAction],
+                    )}
+                    onPress={() => playAndFocusStep(index)}
+                    className="active:opacity-80"
+                >
+                    <View testID="step-tile" aria-hidden={isDone} style={{ opacity: isDone ? DONE_OPACITY : 1 }}>
+                        <CardTile
+                            card={card}
+                            width={width}
+                            tileKey={showsPlayback ? getStepTileKey(index) : undefined}
+                            isFocused={isFocused}
+                        />
                     </View>
-                )}
-            </Pressable>
+                    {isDone && (
+                        <View testID="done-mark" className="absolute bottom-1/4 right-2">
+                            <DoneMark size={width * DONE_MARK_RATIO} />
+                        </View>
+                    )}
+                </Pressable>
+            </LongPressView>
         </SwipeView>
     );
 }

@@ -132,6 +132,14 @@ describe("the run", () => {
         expect(screen.getByText("1 / 3")).toBeOnTheScreen();
     });
 
+    it("resets on opening Create a card, which returns to Steps", async () => {
+        await openSteps();
+        await finishSteps(1);
+        await openTab("Create a card");
+        await pressButton("Cancel");
+        expect(screen.getByText("1 / 3")).toBeOnTheScreen();
+    });
+
     it("resets on opening another tab", async () => {
         await openSteps();
         await finishSteps(1);

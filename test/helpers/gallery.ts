@@ -5,7 +5,7 @@ import { CardGrid } from "@/components/card/CardGrid";
 import { getCellGrid, getGridLayout } from "@/components/card/gridLayout";
 import { getCellRect } from "@/components/drag/geometry";
 import { dragThrough, getCenter, startDrag } from "./drag";
-import { openTab, pressButton } from "./interactions";
+import { findAncestor, openTab, pressButton } from "./interactions";
 import { advanceTime, readStoredData, renderApp } from "./renderApp";
 
 // The points in this file assume the default text position and text size.
@@ -29,10 +29,6 @@ export function getTileNames() {
 export async function readCardIdsByPage(services) {
     const { pages } = await readStoredData(services, "database");
     return Object.fromEntries(pages.map((page) => [page.name, page.cardIds]));
-}
-
-function findAncestor(element, isMatch) {
-    return isMatch(element) ? element : findAncestor(element.parent, isMatch);
 }
 
 /** `point` is the center of the tile, relative to its unscrolled grid. */

@@ -26,3 +26,7 @@ export async function performAccessibilityAction(element, actionName) {
     fireEvent(element, "accessibilityAction", { nativeEvent: { actionName } });
     await advanceTime(0);
 }
+
+export function findAncestor(element, isMatch) {
+    return isMatch(element) ? element : findAncestor(element.parent, isMatch);
+}

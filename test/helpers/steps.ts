@@ -1,6 +1,7 @@
-import { screen, userEvent } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
+import { fireGestureHandler } from "react-native-gesture-handler/jest-utils";
 import { buildDatabase, buildStepSet, buildVoicedCard, getIds } from "./builders";
-import { pressButton } from "./interactions";
+import { findAncestor, pressButton } from "./interactions";
 import { advanceTime, renderApp } from "./renderApp";
 
 /** After this long, a second press of the same button is not a double tap. */
@@ -30,7 +31,9 @@ export async function finishSteps(stepCount) {
     }
 }
 
+/** Like the native handler, it activates the nearest gesture only when `durationMs` reaches its minimum. */
 export async function longPressElement(element, durationMs = 600) {
-    await userEvent.longPress(element, { duration: durationMs });
+    const { gesture } = findAncestor(element, (ancestor) => "gesture" in ancestor.props).props;
+    if (durationMs >= gesture.config.minDurationMs) act(() => fireGestureHandler(gesture));
     await advanceTime(0);
 }
