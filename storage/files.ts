@@ -1,6 +1,8 @@
 import { logRejection } from "@/services/logger";
 import type { FileStore, StorageDirectory } from "@/services/types";
 
+export const DELETION_BATCH_SIZE = 50;
+
 /** Writes a staging file and renames it, so `fileName`, which must not exist, is either complete or absent. */
 export async function writeFileAtomically(
     fileStore: FileStore,
@@ -25,8 +27,14 @@ export function getStagingPath(directory: StorageDirectory): string {
 
 /** Tries every path, and then rejects if a deletion failed. */
 export async function deleteFiles(fileStore: FileStore, paths: string[]): Promise<void> {
-    const deletions = paths.map((path) => fileStore.deleteFile(path));
-    await Promise.allSettled(deletions);
+    const deletions: Promise<void>[] = [];
+    for (let index = 0; index < paths.length; index += DELETION_BATCH_SIZE) {
+        // A deletion blocks the JS thread on a phone. The timer lets renders and touches run between batches.
+        if (index > 0) await new Promise((resolve) => setTimeout(resolve));
+        const batch = paths.slice(index, index + DELETION_BATCH_SIZE).map((path) => fileStore.deleteFile(path));
+        deletions.push(...batch);
+        await Promise.allSettled(batch);
+    }
     await Promise.all(deletions);
 }
 
