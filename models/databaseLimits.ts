@@ -20,11 +20,11 @@ export function getByteCount(text: string): number {
     return textEncoder.encode(text).length;
 }
 
-const getRecordByteCount = memoizeByReference((record: object) => getByteCount(`${JSON.stringify(record)},`));
+const getCollectionByteCount = memoizeByReference((records: object[]) => getByteCount(JSON.stringify(records)));
 
 function getDatabaseByteCount({ cards, pages, stepSets }: Database): number {
-    return [...cards, ...pages, ...stepSets].reduce(
-        (sum, record) => sum + getRecordByteCount(record),
+    return [cards, pages, stepSets].reduce(
+        (sum, records) => sum + getCollectionByteCount(records),
         ENVELOPE_BYTE_COUNT,
     );
 }

@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { findCellIndex, type Point } from "@/components/drag/geometry";
 import type { ScrollControl } from "@/components/drag/scrollControl";
+import { useSettledValue } from "@/hooks/useSettledValue";
 import { CardGridCell, type CardCallbacks } from "./CardGridCell";
 import { getCellGrid, GRID_PADDING, type GridLayout } from "./gridLayout";
 import { useGridLayout } from "./useGridLayout";
@@ -12,6 +13,8 @@ import { useListScroll } from "./useListScroll";
 const MAX_DOUBLE_TAP_DELAY_MS = 300;
 /** Quick taps on two different cards are further apart than this. */
 const MAX_DOUBLE_TAP_DISTANCE = 32;
+/** How far beyond the viewport rows are mounted. */
+const DRAW_DISTANCE = 250;
 
 interface CardGridProps extends CardCallbacks {
     /** Unique among mounted grids. It prefixes each tile's key. */
@@ -21,6 +24,8 @@ interface CardGridProps extends CardCallbacks {
     columnCount: number;
     /** Extra space after the last row. */
     bottomInset?: number;
+    /** A page beside the selected one mounts only the rows that a swipe reveals. */
+    isOffScreen?: boolean;
     scrollControl?: ScrollControl;
     draggedCardId?: string;
     /** The first tap has already called `onCardPress`. */
@@ -33,6 +38,7 @@ function LaidOutCardGrid({
     width,
     columnCount,
     bottomInset = 0,
+    isOffScreen = false,
     scrollControl,
     draggedCardId,
     onCardPress,
@@ -41,6 +47,7 @@ function LaidOutCardGrid({
     layout,
 }: CardGridProps & { layout: GridLayout }) {
     const { tileWidth, cellHeight } = layout;
+    const drawDistance = useSettledValue(isOffScreen ? 0 : DRAW_DISTANCE, 0);
     const { listRef, handleScroll, getScrollOffset } = useListScroll<string>(scrollControl);
 
     function handleDoubleTap(point: Point): void {
@@ -82,6 +89,7 @@ function LaidOutCardGrid({
                     testID="card-grid"
                     data={cardIds}
                     numColumns={columnCount}
+                    drawDistance={drawDistance}
                     renderItem={renderCell}
                     keyExtractor={(cardId) => cardId}
                     // On by default. It would scroll the grid when the first visible card is moved.

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { MeasuredView } from "@/components/layout/MeasuredView";
+import { useSettledValue } from "@/hooks/useSettledValue";
 import { useServices } from "@/hooks/useStores";
 import type { Page } from "@/models/page";
 
@@ -20,9 +21,14 @@ interface CardPagerProps {
     renderPage: (page: Page, width: number) => ReactNode;
 }
 
-/** The native pager mounts every page, so only the selected page and its neighbours get content. */
+/** The native pager mounts every page, so only the selected page and, later, its neighbours get content. */
 export function CardPager({ pages, selectedIndex, isSwipeEnabled = true, onPageSelect, renderPage }: CardPagerProps) {
     const { Pager } = useServices();
+    const settledIndex = useSettledValue(selectedIndex, null);
+
+    function hasContent(index: number): boolean {
+        return index === selectedIndex || (settledIndex !== null && Math.abs(index - settledIndex) <= 1);
+    }
 
     function selectPageAt(pageIndex: number): void {
         const page = pages[pageIndex];
@@ -40,7 +46,7 @@ export function CardPager({ pages, selectedIndex, isSwipeEnabled = true, onPageS
                             aria-hidden={index !== selectedIndex}
                             className="h-full w-full"
                         >
-                            {Math.abs(index - selectedIndex) <= 1 && renderPage(page, width)}
+                            {hasContent(index) && renderPage(page, width)}
                         </View>
                     ))}
                 </Pager>

@@ -1,10 +1,18 @@
 import { useCallback, useEffect, useMemo, useRef, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Platform, ScrollView, View, type NativeScrollEvent, type NativeSyntheticEvent } from "react-native";
+import {
+    Platform,
+    ScrollView,
+    useWindowDimensions,
+    View,
+    type NativeScrollEvent,
+    type NativeSyntheticEvent,
+} from "react-native";
 import Animated, { useAnimatedStyle, useReducedMotion, withTiming } from "react-native-reanimated";
 import type { Rect } from "@/components/drag/geometry";
 import { recordScrollOffset, type ScrollControl } from "@/components/drag/scrollControl";
 import { useFontScale } from "@/hooks/useFontScale";
+import { useSettledValue } from "@/hooks/useSettledValue";
 import type { Page } from "@/models/page";
 import { colors } from "@/theme/colors";
 import { ANIMATION_DURATION_MS } from "@/theme/metrics";
@@ -12,6 +20,7 @@ import { PageTab } from "./PageTab";
 
 /** A 48-point tab and the separator. */
 const MIN_HEIGHT = 49;
+const MIN_TAB_WIDTH = 64;
 const LABEL_LINE_HEIGHT = 20;
 const STRIP_PADDING = 8;
 /** How much of the previous tab stays visible when the strip scrolls to the selected one. */
@@ -74,6 +83,9 @@ export function PageTabs({ pages, selectedIndex, drop, onPageSelect }: PageTabsP
     const isMotionReduced = useReducedMotion();
     const height = usePageTabsHeight();
     const [widthsByPageId, setWidthsByPageId] = useState<Record<string, number>>({});
+    const maxVisibleTabCount = Math.ceil(useWindowDimensions().width / MIN_TAB_WIDTH);
+    const isSettled = useSettledValue(true, false);
+    const mountedPages = isSettled ? pages : pages.slice(0, selectedIndex + maxVisibleTabCount);
 
     const tabRects = useMemo(() => {
         const tabWidths = pages.map((page) => widthsByPageId[page.id] ?? 0);
@@ -114,7 +126,7 @@ export function PageTabs({ pages, selectedIndex, drop, onPageSelect }: PageTabsP
                     className="flex-row"
                     style={{ paddingHorizontal: STRIP_PADDING }}
                 >
-                    {pages.map(({ id, name }, index) => (
+                    {mountedPages.map(({ id, name }, index) => (
                         <PageTab
                             key={id}
                             pageId={id}

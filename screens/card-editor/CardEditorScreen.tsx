@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { DraftHeader } from "@/components/draft/DraftHeader";
 import { DraftScrollView } from "@/components/draft/DraftScrollView";
 import { useCloseWhenLocked } from "@/components/draft/useCloseWhenLocked";
+import { DeferredContent } from "@/components/layout/DeferredContent";
 import { Screen } from "@/components/layout/Screen";
 import { useCooldown } from "@/hooks/useCooldown";
 import { useDraftStorage } from "@/hooks/useDraftStorage";
@@ -70,25 +71,27 @@ export function CardEditorScreen({ route }: { route: { params?: CardEditorParams
                 canSave={!isSubmitting && !isImporting}
                 onSave={saveCard}
             />
-            <DraftScrollView isDisabled={isSubmitting || isInCooldown}>
-                <View className={`gap-3 ${isWideLayout ? "flex-row" : ""}`}>
-                    <CardPreview control={form.control} isImporting={isImporting} />
-                    <View className={`gap-4 ${isWideLayout ? "flex-1" : ""}`}>
-                        <VisualField
-                            control={form.control}
-                            isDisabled={isImporting}
-                            onPickerRequest={visualField.importMedia}
-                            onTextSelect={visualField.selectText}
-                            onImageLibraryOpen={openImageLibrary}
-                        />
-                        <NameFields control={form.control} onFocusRequest={form.setFocus} />
-                        <VoiceField control={form.control} isDisabled={isImporting} {...voiceField} />
-                        <PagesField control={form.control} />
-                        <TimerField control={form.control} />
-                        {cardId !== undefined && <DeleteCardButton cardId={cardId} />}
+            <DeferredContent>
+                <DraftScrollView isDisabled={isSubmitting || isInCooldown}>
+                    <View className={`gap-3 ${isWideLayout ? "flex-row" : ""}`}>
+                        <CardPreview control={form.control} isImporting={isImporting} />
+                        <View className={`gap-4 ${isWideLayout ? "flex-1" : ""}`}>
+                            <VisualField
+                                control={form.control}
+                                isDisabled={isImporting}
+                                onPickerRequest={visualField.importMedia}
+                                onTextSelect={visualField.selectText}
+                                onImageLibraryOpen={openImageLibrary}
+                            />
+                            <NameFields control={form.control} onFocusRequest={form.setFocus} />
+                            <VoiceField control={form.control} isDisabled={isImporting} {...voiceField} />
+                            <PagesField control={form.control} />
+                            <TimerField control={form.control} />
+                            {cardId !== undefined && <DeleteCardButton cardId={cardId} />}
+                        </View>
                     </View>
-                </View>
-            </DraftScrollView>
+                </DraftScrollView>
+            </DeferredContent>
         </Screen>
     );
 }

@@ -3,10 +3,12 @@ import { getPreview, openNewCard, PRESS_INTERVAL_MS, saveCard } from "@/test/hel
 import { pressHardwareBack } from "@/test/helpers/deviceEvents";
 import { pressButton, pressControl, typeText } from "@/test/helpers/interactions";
 import { advanceTime } from "@/test/helpers/renderApp";
+import { ANIMATION_DURATION_MS } from "@/theme/metrics";
 
 async function openImageLibrary() {
     await openNewCard();
     await pressButton("Pictures");
+    await advanceTime(ANIMATION_DURATION_MS);
 }
 
 async function selectImage(name) {

@@ -7,7 +7,8 @@ import { hideToast } from "@/components/dialog/ToastHost";
 import { DragArea } from "@/components/drag/DragArea";
 import type { Rect } from "@/components/drag/geometry";
 import type { Size } from "@/components/layout/MeasuredView";
-import { useActions, useSetting } from "@/hooks/useStores";
+import { useCardsPerRow } from "@/hooks/useCardsPerRow";
+import { useActions } from "@/hooks/useStores";
 import { UNFILED_PAGE_ID, type Page } from "@/models/page";
 import { DraggedGalleryCard } from "./DraggedGalleryCard";
 import { InsertionBar, TabHighlight } from "./DropIndicators";
@@ -30,7 +31,7 @@ export function GalleryBoard({ pages, page, size, isOrganizing }: GalleryBoardPr
     const [tabRects, setTabRects] = useState<Rect[]>([]);
     const tabsHeight = usePageTabsHeight();
     const padHeight = usePadHeight();
-    const gridLayout = useGridLayout(size.width, useSetting("cardsPerRow"));
+    const gridLayout = useGridLayout(size.width, useCardsPerRow());
     const selectedIndex = pages.indexOf(page);
 
     // A card of Unfiled can only be put on a page, so that drag has no pads and no insertion bar.
@@ -80,6 +81,7 @@ export function GalleryBoard({ pages, page, size, isOrganizing }: GalleryBoardPr
                         page={renderedPage}
                         width={width}
                         isOrganizing={isOrganizing}
+                        isOffScreen={renderedPage !== page}
                         {...(renderedPage === page && { scrollControl: gridScroll, draggedCardId })}
                     />
                 )}

@@ -3,6 +3,7 @@ import { CardGrid } from "@/components/card/CardGrid";
 import { EmptyPage } from "@/components/card/EmptyPage";
 import { useDialogs } from "@/components/dialog/DialogProvider";
 import type { ScrollControl } from "@/components/drag/scrollControl";
+import { useCardsPerRow } from "@/hooks/useCardsPerRow";
 import { useSetting } from "@/hooks/useStores";
 import { getCardName, type Card } from "@/models/card";
 import type { Page } from "@/models/page";
@@ -14,6 +15,7 @@ interface GalleryPageProps {
     width: number;
     /** A tap opens the card's menu and plays nothing. */
     isOrganizing: boolean;
+    isOffScreen: boolean;
     scrollControl?: ScrollControl;
     draggedCardId?: string;
 }
@@ -22,7 +24,7 @@ export const GalleryPage = memo(function GalleryPage({ page, isOrganizing, ...gr
     const { showMenu } = useDialogs();
     const { speakCard, editCard, getMenuItems } = useCardCommands();
     const cardLanguage = useSetting("cardLanguage");
-    const cardsPerRow = useSetting("cardsPerRow");
+    const cardsPerRow = useCardsPerRow();
     const isLocked = useSetting("cardEditLock");
     const padHeight = usePadHeight();
 

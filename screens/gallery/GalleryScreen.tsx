@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { HeaderButton } from "@/components/button/HeaderButton";
 import { IconButton } from "@/components/button/IconButton";
 import { getPageIndex } from "@/components/card/CardPager";
+import { DeferredContent } from "@/components/layout/DeferredContent";
 import { MeasuredView } from "@/components/layout/MeasuredView";
 import { Screen } from "@/components/layout/Screen";
 import { ScreenHeader } from "@/components/layout/ScreenHeader";
@@ -53,11 +54,13 @@ export function GalleryScreen() {
             {mode === "search" ? (
                 <GallerySearch onClose={() => setMode("browse")} />
             ) : (
-                <MeasuredView>
-                    {(size) => (
-                        <GalleryBoard pages={pages} page={page} size={size} isOrganizing={mode === "organize"} />
-                    )}
-                </MeasuredView>
+                <DeferredContent>
+                    <MeasuredView>
+                        {(size) => (
+                            <GalleryBoard pages={pages} page={page} size={size} isOrganizing={mode === "organize"} />
+                        )}
+                    </MeasuredView>
+                </DeferredContent>
             )}
             {mode === "organize" && (
                 <AppText variant="subhead" color="accent" className="bg-accentTint px-4 py-3 text-center">

@@ -3,8 +3,10 @@ import { useTranslation } from "react-i18next";
 import { useShallow } from "zustand/react/shallow";
 import { CardGrid } from "@/components/card/CardGrid";
 import { CardSearchBar } from "@/components/card/CardSearchBar";
+import { DeferredContent } from "@/components/layout/DeferredContent";
 import { EmptyState } from "@/components/layout/EmptyState";
 import { MeasuredView } from "@/components/layout/MeasuredView";
+import { useCardsPerRow } from "@/hooks/useCardsPerRow";
 import { useMatchingCardIds } from "@/hooks/useMatchingCardIds";
 import { useDatabase, useSetting } from "@/hooks/useStores";
 import type { Card } from "@/models/card";
@@ -14,7 +16,7 @@ import { useCardCommands } from "./useCardCommands";
 export function GallerySearch({ onClose }: { onClose: () => void }) {
     const { t } = useTranslation();
     const { speakCard, editCard, getEditItem } = useCardCommands();
-    const cardsPerRow = useSetting("cardsPerRow");
+    const cardsPerRow = useCardsPerRow();
     const isLocked = useSetting("cardEditLock");
     const [query, setQuery] = useState("");
     const allCardIds = useDatabase(useShallow((database) => database.cards.map((card) => card.id)));
@@ -27,19 +29,21 @@ export function GallerySearch({ onClose }: { onClose: () => void }) {
             {cardIds.length === 0 ? (
                 <EmptyState icon="search" title={t("gallery.noMatchTitle")} message={t("gallery.noMatchMessage")} />
             ) : (
-                <MeasuredView>
-                    {({ width }) => (
-                        <CardGrid
-                            gridKey="gallery-search"
-                            cardIds={cardIds}
-                            width={width}
-                            columnCount={cardsPerRow}
-                            onCardPress={speakCard}
-                            onCardDoubleTap={isLocked ? undefined : editCard}
-                            getAccessibilityActions={isLocked ? undefined : getCardItems}
-                        />
-                    )}
-                </MeasuredView>
+                <DeferredContent>
+                    <MeasuredView>
+                        {({ width }) => (
+                            <CardGrid
+                                gridKey="gallery-search"
+                                cardIds={cardIds}
+                                width={width}
+                                columnCount={cardsPerRow}
+                                onCardPress={speakCard}
+                                onCardDoubleTap={isLocked ? undefined : editCard}
+                                getAccessibilityActions={isLocked ? undefined : getCardItems}
+                            />
+                        )}
+                    </MeasuredView>
+                </DeferredContent>
             )}
         </>
     );

@@ -11,7 +11,9 @@ import {
     startCardDrag,
 } from "@/test/helpers/gallery";
 import { pressButton, pressControl, typeText } from "@/test/helpers/interactions";
+import { advanceTime } from "@/test/helpers/renderApp";
 import { countTileRenders, recordTileRenders } from "@/test/helpers/renderCounts";
+import { ANIMATION_DURATION_MS } from "@/theme/metrics";
 
 const database = buildDatabase({ cards: buildCards(2000) });
 
@@ -22,6 +24,7 @@ function getMountedCells() {
 describe("on a page of 2,000 cards", () => {
     it("at most three screens of tiles are mounted", async () => {
         await openGallery({ database });
+        await advanceTime(ANIMATION_DURATION_MS);
         const rowHeight = getTileCenter("Card 4").y - getTileCenter("Card 1").y;
         const tilesPerScreen = 3 * Math.ceil(PHONE_SIZE.height / rowHeight);
         expect(getMountedCells().length).toBeLessThanOrEqual(3 * tilesPerScreen);
@@ -59,12 +62,20 @@ describe("on a page of 2,000 cards", () => {
     });
 });
 
-it("only the selected page and its neighbours have tiles", async () => {
+it.each([
+    ["at first only the selected page has tiles", 0, ["Card 4"]],
+    [
+        "then only the selected page and its neighbours have tiles",
+        ANIMATION_DURATION_MS,
+        ["Card 3", "Card 4", "Card 5"],
+    ],
+])("after a page switch, %s", async (_description, elapsedMs, expectedNames) => {
     const cards = buildCards(6);
     const pages = cards.map((card, index) => buildPage(`Page ${index + 1}`, [card.id]));
     await openGallery({ database: buildDatabase({ cards, pages }) });
     await pressControl("tab", "Page 4");
-    expect(getMountedCells().map((cell) => cell.props.accessibilityLabel)).toEqual(["Card 3", "Card 4", "Card 5"]);
+    await advanceTime(elapsedMs);
+    expect(getMountedCells().map((cell) => cell.props.accessibilityLabel)).toEqual(expectedNames);
 });
 
 it.each([2, 6])("with %i cards per row a tile loads the thumbnail", async (cardsPerRow) => {

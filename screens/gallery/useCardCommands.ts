@@ -16,6 +16,16 @@ export function useCardCommands() {
     const { showMenu } = useDialogs();
 
     return useMemo(() => {
+        // Translated once, because every tile lists its actions while the grid scrolls.
+        const labels = {
+            edit: t("gallery.edit"),
+            moveEarlier: t("gallery.moveEarlier"),
+            moveLater: t("gallery.moveLater"),
+            moveToPage: t("gallery.moveToPage"),
+            copyToPage: t("gallery.copyToPage"),
+            removeFromPage: t("gallery.removeFromPage"),
+        };
+
         function speakCard(card: Card, tileKey: string): void {
             actions.playCard(card, tileKey, { playsMovie: false });
         }
@@ -53,32 +63,31 @@ export function useCardCommands() {
         }
 
         function promptMoveCard(cardId: string, page: Page): void {
-            promptOtherPage(t("gallery.moveToPage"), page, (toPage) => moveCard(cardId, page, toPage));
+            promptOtherPage(labels.moveToPage, page, (toPage) => moveCard(cardId, page, toPage));
         }
 
         function promptCopyCard(cardId: string, page: Page): void {
-            promptOtherPage(t("gallery.copyToPage"), page, (toPage) => copyCard(cardId, toPage));
+            promptOtherPage(labels.copyToPage, page, (toPage) => copyCard(cardId, toPage));
         }
 
         function getEditItem(cardId: string): MenuItem {
-            return { label: t("gallery.edit"), icon: "pencil", onPress: () => editCard(cardId) };
+            return { label: labels.edit, icon: "pencil", onPress: () => editCard(cardId) };
         }
 
         function getReorderItems(cardId: string, page: Page): MenuItem[] {
             const index = page.cardIds.indexOf(cardId);
             const moveBy = (step: number) => actions.moveCardWithinPage(page.id, index, index + step);
             const items: MenuItem[] = [];
-            if (index > 0)
-                items.push({ label: t("gallery.moveEarlier"), icon: "arrow-back", onPress: () => moveBy(-1) });
+            if (index > 0) items.push({ label: labels.moveEarlier, icon: "arrow-back", onPress: () => moveBy(-1) });
             if (index < page.cardIds.length - 1) {
-                items.push({ label: t("gallery.moveLater"), icon: "arrow-forward", onPress: () => moveBy(1) });
+                items.push({ label: labels.moveLater, icon: "arrow-forward", onPress: () => moveBy(1) });
             }
             return items;
         }
 
         function getMenuItems(cardId: string, page: Page): MenuItem[] {
             const moveItem: MenuItem = {
-                label: t("gallery.moveToPage"),
+                label: labels.moveToPage,
                 icon: "albums-outline",
                 onPress: () => promptMoveCard(cardId, page),
             };
@@ -89,9 +98,9 @@ export function useCardCommands() {
                 getEditItem(cardId),
                 ...getReorderItems(cardId, page),
                 moveItem,
-                { label: t("gallery.copyToPage"), icon: "copy-outline", onPress: () => promptCopyCard(cardId, page) },
+                { label: labels.copyToPage, icon: "copy-outline", onPress: () => promptCopyCard(cardId, page) },
                 {
-                    label: t("gallery.removeFromPage"),
+                    label: labels.removeFromPage,
                     icon: "trash-outline",
                     isDestructive: true,
                     onPress: () => removeCard(cardId, page),

@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { HeaderButton } from "@/components/button/HeaderButton";
+import { DeferredContent } from "@/components/layout/DeferredContent";
 import { MeasuredView } from "@/components/layout/MeasuredView";
 import { Screen } from "@/components/layout/Screen";
 import { ScreenHeader } from "@/components/layout/ScreenHeader";
@@ -41,7 +42,9 @@ export function StepsEditScreen() {
     return (
         <Screen key={stepSet.id}>
             <EditHeader stepSet={stepSet} />
-            <MeasuredView>{(size) => <StepsEditor stepSet={stepSet} size={size} />}</MeasuredView>
+            <DeferredContent>
+                <MeasuredView>{(size) => <StepsEditor stepSet={stepSet} size={size} />}</MeasuredView>
+            </DeferredContent>
         </Screen>
     );
 }

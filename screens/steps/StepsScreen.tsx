@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { Button } from "@/components/button/Button";
 import { HeaderButton } from "@/components/button/HeaderButton";
 import { IconButton } from "@/components/button/IconButton";
+import { DeferredContent } from "@/components/layout/DeferredContent";
 import { EmptyState } from "@/components/layout/EmptyState";
 import { Screen } from "@/components/layout/Screen";
 import { ScreenHeader } from "@/components/layout/ScreenHeader";
@@ -44,7 +45,9 @@ export function StepsScreen() {
             />
             <RecordVoicesOffer />
             {stepSet && stepSet.cardIds.length > 0 ? (
-                <StepRunView stepSet={stepSet} />
+                <DeferredContent>
+                    <StepRunView stepSet={stepSet} />
+                </DeferredContent>
             ) : (
                 <>
                     {renderEmptyState()}

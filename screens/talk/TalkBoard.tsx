@@ -3,6 +3,8 @@ import { CardGrid } from "@/components/card/CardGrid";
 import { CardPager, getPageIndex } from "@/components/card/CardPager";
 import { EmptyPage } from "@/components/card/EmptyPage";
 import { PageTabs } from "@/components/card/PageTabs";
+import { DeferredContent } from "@/components/layout/DeferredContent";
+import { useCardsPerRow } from "@/hooks/useCardsPerRow";
 import { useActions, useDatabase, useSetting } from "@/hooks/useStores";
 import type { Card } from "@/models/card";
 import type { Page } from "@/models/page";
@@ -11,7 +13,7 @@ import type { Page } from "@/models/page";
 export function TalkBoard({ boardKey }: { boardKey: string }) {
     const { playCard, openTalkPage } = useActions();
     const pages = useDatabase((database) => database.pages);
-    const cardsPerRow = useSetting("cardsPerRow");
+    const cardsPerRow = useCardsPerRow();
     const selectedIndex = getPageIndex(pages, useSetting("talkPageId"));
 
     const speakCard = useCallback(
@@ -27,6 +29,7 @@ export function TalkBoard({ boardKey }: { boardKey: string }) {
                 cardIds={cardIds}
                 width={width}
                 columnCount={cardsPerRow}
+                isOffScreen={id !== pages[selectedIndex]?.id}
                 onCardPress={speakCard}
             />
         );
@@ -35,12 +38,14 @@ export function TalkBoard({ boardKey }: { boardKey: string }) {
     return (
         <>
             <PageTabs pages={pages} selectedIndex={selectedIndex} onPageSelect={openTalkPage} />
-            <CardPager
-                pages={pages}
-                selectedIndex={selectedIndex}
-                onPageSelect={openTalkPage}
-                renderPage={renderPage}
-            />
+            <DeferredContent>
+                <CardPager
+                    pages={pages}
+                    selectedIndex={selectedIndex}
+                    onPageSelect={openTalkPage}
+                    renderPage={renderPage}
+                />
+            </DeferredContent>
         </>
     );
 }

@@ -30,6 +30,7 @@ async function searchCards(app: AppDriver, query: string) {
 /** Runs in the page. Makes the search for `query` throw while it renders, and mutes the report of that error. */
 function injectRenderError(query: string) {
     const originalNormalize = String.prototype.normalize;
+    // eslint-disable-next-line no-extend-native
     String.prototype.normalize = function (form?: string) {
         if (String(this) === query) throw new Error(`Injected error for query "${query}"`);
         return originalNormalize.call(this, form);
