@@ -1,4 +1,5 @@
 import type { Services } from "../types";
+import { addCaptureRecovery } from "./captureRecovery";
 import { createPortableServices } from "./createPortableServices";
 import { fileStore } from "./fileStore";
 import { keepAwake } from "./keepAwake";
@@ -14,7 +15,7 @@ export function createDeviceServices(): Services {
         ...createPortableServices(),
         fileStore,
         voiceRecorder: createVoiceRecorder(),
-        mediaPicker: createMediaPicker(),
+        mediaPicker: addCaptureRecovery(createMediaPicker()),
         imageProcessor: { resizeImage, createMovieThumbnail },
         linking,
         keepAwake,

@@ -2,8 +2,10 @@ import { Directory, File, Paths } from "expo-file-system";
 import { Image } from "expo-image";
 import type { FileStore } from "../types";
 
+export const PICKER_DIRECTORY_NAME = "ImagePicker";
+
 /** expo-audio records into "ExpoAudio" on iOS and into "Audio" on Android. */
-const CACHE_DIRECTORY_NAMES = ["ImagePicker", "ImageManipulator", "ExpoAudio", "Audio"];
+const CACHE_DIRECTORY_NAMES = [PICKER_DIRECTORY_NAME, "ImageManipulator", "ExpoAudio", "Audio"];
 
 function getFile(path: string): File {
     return new File(Paths.document, path);
@@ -19,7 +21,7 @@ async function moveToPath(source: File, path: string): Promise<void> {
     await source.move(destination);
 }
 
-function deleteIfExists(entry: File | Directory): void {
+export function deleteIfExists(entry: File | Directory): void {
     if (entry.exists) entry.delete();
 }
 

@@ -1,3 +1,4 @@
+import { reloadAppAsync } from "expo";
 import { requestRecordingPermissionsAsync } from "expo-audio";
 import {
     getPendingResultAsync,
@@ -10,6 +11,7 @@ import {
 import { Platform } from "react-native";
 import { createMediaPicker } from "./mediaPicker";
 
+jest.mock("expo", () => ({ ...jest.requireActual("expo"), reloadAppAsync: jest.fn() }));
 jest.mock("expo-audio", () => ({ requestRecordingPermissionsAsync: jest.fn() }));
 jest.mock("expo-image-picker");
 
@@ -84,6 +86,13 @@ describe("pickFromAlbum", () => {
         launchImageLibraryAsync.mockRejectedValue(new Error("Failed to extract metadata from video file"));
 
         await expect(picker.pickFromAlbum(1)).rejects.toMatchObject({ code: "unreadableMedia" });
+    });
+
+    it("rejects with albumDenied when the system refuses access", async () => {
+        const error = Object.assign(new Error("Native failure"), { code: "ERR_USER_REJECTED_PERMISSIONS" });
+        launchImageLibraryAsync.mockRejectedValue(error);
+
+        await expect(picker.pickFromAlbum(1)).rejects.toMatchObject({ code: "albumDenied" });
     });
 
     it("treats a second launch as cancelled while the first is open", async () => {
@@ -165,4 +174,26 @@ describe("getPendingMedia", () => {
             await expect(picker.getPendingMedia()).resolves.toEqual([]);
         },
     );
+});
+
+describe("a pick after getPendingMedia", () => {
+    beforeEach(() => getPendingResultAsync.mockResolvedValue(null));
+
+    it("reloads the app when an earlier launch never settled", async () => {
+        launchImageLibraryAsync.mockReturnValue(new Promise(() => {}));
+        void picker.pickFromAlbum(1);
+        await picker.getPendingMedia();
+
+        await picker.pickFromAlbum(1);
+
+        expect(reloadAppAsync).toHaveBeenCalledTimes(1);
+    });
+
+    it("does not reload the app in a new process", async () => {
+        await picker.getPendingMedia();
+
+        await picker.pickFromAlbum(1);
+
+        expect(reloadAppAsync).not.toHaveBeenCalled();
+    });
 });

@@ -36,6 +36,10 @@ export class Directory extends Entry {
         entries.set(this.uri, null);
     }
 
+    list() {
+        return this.info().files.map((fileName) => new File(this, fileName));
+    }
+
     info() {
         if (!this.exists) return { exists: false };
         const childUris = [...entries.keys()].filter((uri) => getParentUri(uri) === this.uri);
@@ -46,6 +50,10 @@ export class Directory extends Entry {
 export class File extends Entry {
     get parentDirectory() {
         return new Directory(getParentUri(this.uri));
+    }
+
+    get size() {
+        return entries.get(this.uri).length;
     }
 
     async text() {
