@@ -38,6 +38,30 @@ describe("the card editor", () => {
         expect(services.fileStore.files.get(card.voicePath)).toBe("recording");
     });
 
+    it("keeps a recording through a launch that cannot read the settings", async () => {
+        const services = await openVoicedDraft();
+        const readSpies = [
+            jest.spyOn(services.keyValueStore, "getItem").mockRejectedValue(new Error("EIO")),
+            jest.spyOn(services.fileStore, "listFiles").mockRejectedValue(new Error("EIO")),
+        ];
+        await relaunchApp(services);
+        readSpies.forEach((spy) => spy.mockRestore());
+        await relaunchApp(services);
+        const card = await saveCard(services);
+        expect(services.fileStore.files.get(card.voicePath)).toBe("recording");
+    });
+
+    it("reopens with the previous draft after a truncated write", async () => {
+        const services = await openVoicedDraft();
+        jest.spyOn(services.fileStore, "writeText").mockImplementationOnce(async (path) => {
+            services.fileStore.files.set(path, "{");
+            throw new Error("ENOSPC");
+        });
+        await typeText("Name", "Apple pie");
+        await relaunchApp(services);
+        expect(screen.getByLabelText("Name")).toHaveDisplayValue("Apple");
+    });
+
     it("reopens with the draft when the camera was cancelled", async () => {
         const services = await openVoicedDraft();
         await relaunchDuringCapture(services, []);

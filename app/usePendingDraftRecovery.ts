@@ -1,5 +1,5 @@
 import type { NavigationContainerRef } from "@react-navigation/native";
-import { useActions } from "@/hooks/useStores";
+import { useStores } from "@/hooks/useStores";
 import { pendingDraftSchema, type PendingDraft } from "@/models/pendingDraft";
 
 type Navigation = NavigationContainerRef<ReactNavigation.RootParamList>;
@@ -22,12 +22,15 @@ function openDraft(navigation: Navigation, draft: PendingDraft): void {
 
 /** Returns a function, to call once navigation is ready, that reopens the form which the previous launch left unsaved. */
 export function usePendingDraftRecovery(navigation: Navigation): () => Promise<void> {
-    const { loadPendingDraft, clearPendingDraft } = useActions();
+    const { actions, loadStore } = useStores();
 
     return async function recoverPendingDraft() {
-        const result = pendingDraftSchema.safeParse(await loadPendingDraft());
+        // The fallback locks would close the form and delete its files, so the draft waits for an intact load.
+        if (loadStore.getState().issues.length > 0) return;
+
+        const result = pendingDraftSchema.safeParse(await actions.loadPendingDraft());
         // An invalid draft is cleared too, because it would keep stale draft files from being deleted.
-        await clearPendingDraft();
+        await actions.clearPendingDraft();
         if (result.success) openDraft(navigation, result.data);
     };
 }

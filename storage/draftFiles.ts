@@ -1,7 +1,7 @@
 import { getMediaPaths, type CardContent } from "@/models/card";
 import { logRejection } from "@/services/logger";
 import type { FileStore } from "@/services/types";
-import { getExtension } from "./files";
+import { getExtension, getStagingPath } from "./files";
 
 export const PENDING_DRAFT_PATH = "drafts/pending.json";
 
@@ -20,6 +20,14 @@ export function isDraftPath(path: string): boolean {
 export async function listStaleDraftFiles(fileStore: FileStore): Promise<string[]> {
     const paths = await fileStore.listFiles("drafts");
     return paths.includes(PENDING_DRAFT_PATH) ? [] : paths;
+}
+
+/** A write that fails or is interrupted leaves the previous draft intact. */
+export async function writePendingDraft(fileStore: FileStore, draft: unknown): Promise<void> {
+    const stagingPath = getStagingPath("drafts");
+    await fileStore.writeText(stagingPath, JSON.stringify(draft));
+    await fileStore.deleteFile(PENDING_DRAFT_PATH);
+    await fileStore.moveFile(stagingPath, PENDING_DRAFT_PATH);
 }
 
 /** Deletes a pending draft that cannot be parsed, which would otherwise keep the stale draft files forever. */

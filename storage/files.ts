@@ -29,8 +29,8 @@ export function getStagingPath(directory: StorageDirectory): string {
 export async function deleteFiles(fileStore: FileStore, paths: string[]): Promise<void> {
     const deletions: Promise<void>[] = [];
     for (let index = 0; index < paths.length; index += DELETION_BATCH_SIZE) {
-        // A deletion blocks the JS thread on a phone. The timer lets renders and touches run between batches.
-        if (index > 0) await new Promise((resolve) => setTimeout(resolve));
+        // A deletion blocks the JS thread, so this yields between batches. Android would pause a timer in the background.
+        if (index > 0) await new Promise((resolve) => requestIdleCallback(resolve));
         const batch = paths.slice(index, index + DELETION_BATCH_SIZE).map((path) => fileStore.deleteFile(path));
         deletions.push(...batch);
         await Promise.allSettled(batch);

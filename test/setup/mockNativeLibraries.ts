@@ -22,3 +22,5 @@ View.prototype.measure = (callback) => {
     const { width, height } = Dimensions.get("window");
     callback(0, 0, width, height, 0, 0);
 };
+
+global.requestIdleCallback = (callback) => setTimeout(callback);
