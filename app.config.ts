@@ -1,5 +1,6 @@
 import type { ExpoConfig } from "expo/config";
 import englishStrings from "./locales/native/en.json";
+import packageJson from "./package.json";
 
 const APPLICATION_ID = "app.ippo.steps";
 const IDENTITY_DIRECTORY = "./assets/generated/identity";
@@ -9,7 +10,7 @@ const BACKGROUND_COLOR = "#F2F2F7";
 export default {
     name: "Ippo",
     slug: "ippo",
-    version: "1.0.0",
+    version: packageJson.version,
     platforms: ["ios", "android"],
     orientation: "default",
     userInterfaceStyle: "light",

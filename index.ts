@@ -1,7 +1,11 @@
 import { registerRootComponent } from "expo";
+import { preventAutoHideAsync } from "expo-splash-screen";
 import { createElement } from "react";
 import { App } from "@/app/App";
 import { createDeviceServices } from "@/services/device/createDeviceServices";
+
+// LoadGate hides the splash screen.
+void preventAutoHideAsync();
 
 const services = createDeviceServices();
 

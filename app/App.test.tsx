@@ -3,11 +3,11 @@ import * as SplashScreen from "expo-splash-screen";
 import { AccessibilityInfo } from "react-native";
 import { createFakeServices } from "@/test/fakes/fakeServices";
 import { buildCard, buildDatabase } from "@/test/helpers/builders";
-import { pressHardwareBack } from "@/test/helpers/deviceEvents";
+import { pressHardwareBack, setAppState } from "@/test/helpers/deviceEvents";
 import { openTab, pressButton } from "@/test/helpers/interactions";
 import { renderApp } from "@/test/helpers/renderApp";
 
-jest.mock("expo-splash-screen", () => ({ preventAutoHideAsync: jest.fn(), hide: jest.fn() }));
+jest.mock("expo-splash-screen", () => ({ hide: jest.fn() }));
 jest.mock("@/services/logger");
 
 const database = buildDatabase({ cards: [buildCard("Grandma")] });
@@ -29,7 +29,7 @@ describe("splash screen", () => {
 });
 
 it("shows the interface in Japanese on a Japanese device", async () => {
-    await renderApp({ services: createFakeServices({ deviceLanguage: "ja" }) });
+    await renderApp({ services: createFakeServices({ getDeviceLanguage: () => "ja" }) });
     expect(screen.getByRole("heading", { name: "いっぽ" })).toBeOnTheScreen();
 });
 
@@ -102,6 +102,13 @@ describe("after a render error", () => {
         await pressButton("Try again");
         expect(screen.getByRole("button", { name: "Steps" })).toBeOnTheScreen();
     });
+});
+
+it("follows a change of the device language on returning to the foreground", async () => {
+    const services = await renderApp();
+    services.getDeviceLanguage = () => "ja";
+    await setAppState("active");
+    expect(screen.getByText("いっぽ")).toBeOnTheScreen();
 });
 
 describe("toasts", () => {

@@ -6,6 +6,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 import { DialogProvider } from "@/components/dialog/DialogProvider";
 import { ToastHost } from "@/components/dialog/ToastHost";
+import { useAppStateListener } from "@/hooks/useAppStateListener";
 import { createI18n } from "@/locales/createI18n";
 import type { Services } from "@/services/types";
 import { AppNavigation } from "./AppNavigation";
@@ -15,7 +16,13 @@ import { LoadGate } from "./LoadGate";
 import { StoresProvider } from "./StoresProvider";
 
 export function App({ services }: { services: Services }) {
-    const [i18n] = useState(() => createI18n(services.deviceLanguage));
+    const [i18n] = useState(() => createI18n(services.getDeviceLanguage()));
+
+    // Android does not restart the app when its language changes.
+    useAppStateListener("active", () => {
+        const language = services.getDeviceLanguage();
+        if (language !== i18n.language) void i18n.changeLanguage(language);
+    });
 
     return (
         <GestureHandlerRootView>

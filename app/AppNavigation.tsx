@@ -1,5 +1,4 @@
 import { NavigationContainer, useNavigationContainerRef } from "@react-navigation/native";
-import { useTranslation } from "react-i18next";
 import { useActions } from "@/hooks/useStores";
 import { NAVIGATION_THEME } from "./navigationOptions";
 import { RootNavigator } from "./RootNavigator";
@@ -9,7 +8,6 @@ import { usePendingDraftRecovery } from "./usePendingDraftRecovery";
 const RUN_ENDING_ROUTE_NAMES = ["Top", "Talk", "Gallery", "SettingsTab", "Settings"];
 
 export function AppNavigation() {
-    const { t } = useTranslation();
     const navigationRef = useNavigationContainerRef();
     const { stopPlayback, resetStepRun } = useActions();
     const recoverPendingDraft = usePendingDraftRecovery(navigationRef);
@@ -24,7 +22,6 @@ export function AppNavigation() {
         <NavigationContainer
             ref={navigationRef}
             theme={NAVIGATION_THEME}
-            documentTitle={{ formatter: () => t("common.appName") }}
             onReady={recoverPendingDraft}
             onStateChange={handleRouteChange}
         >

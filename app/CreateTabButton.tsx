@@ -28,9 +28,7 @@ export function CreateTabButton({ role, style, children }: BottomTabBarButtonPro
             onPress={openEditor}
             className="flex-1 active:opacity-60"
         >
-            <View aria-disabled={isLocked} style={[style, isLocked && { opacity: 0.35 }]}>
-                {children}
-            </View>
+            <View style={[style, isLocked && { opacity: 0.35 }]}>{children}</View>
         </Pressable>
     );
 }

@@ -1,14 +1,15 @@
 import { useFocusEffect } from "@react-navigation/native";
 import { useCallback, useState, type ReactNode } from "react";
 import { View } from "react-native";
+import { TouchBlocker } from "@/components/gesture/TouchBlocker";
 import { COOLDOWN_MS } from "@/hooks/useCooldown";
 
 /**
- * Blocks touches briefly after the screen above closes. The second tap of a double tap on Say's button or on the
- * close-up would otherwise press a tab or Finished, and change the run.
+ * Blocks touches briefly after the screen gains focus. The second tap of a double tap on the previous screen would
+ * otherwise press a tab, a step or Finished, and change the run.
  */
 export function DoubleTapGuard({ children }: { children: ReactNode }) {
-    const [isBlocking, setIsBlocking] = useState(false);
+    const [isBlocking, setIsBlocking] = useState(true);
 
     useFocusEffect(
         useCallback(() => {
@@ -23,7 +24,7 @@ export function DoubleTapGuard({ children }: { children: ReactNode }) {
     return (
         <View className="flex-1">
             {children}
-            {isBlocking && <View testID="touch-blocker" collapsable={false} className="absolute inset-0" />}
+            {isBlocking && <TouchBlocker />}
         </View>
     );
 }

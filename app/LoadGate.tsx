@@ -8,8 +8,6 @@ import { LoadIssueScreen } from "@/screens/errors/LoadIssueScreen";
 import type { LoadIssue } from "@/stores/persistence";
 import { FONT_ASSETS } from "@/theme/fonts";
 
-void SplashScreen.preventAutoHideAsync();
-
 /** Keeps the splash screen until the data and the fonts have loaded, then reports each load issue in turn. */
 export function LoadGate({ children }: { children: ReactNode }) {
     const { isLoaded, issues } = useStore(useStores().loadStore);

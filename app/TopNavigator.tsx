@@ -7,6 +7,7 @@ import { StepsEditScreen } from "@/screens/steps-edit/StepsEditScreen";
 import { StepsScreen } from "@/screens/steps/StepsScreen";
 import { HelpPasscodeScreen } from "@/screens/top/HelpPasscodeScreen";
 import { TopScreen } from "@/screens/top/TopScreen";
+import { DoubleTapGuard } from "./DoubleTapGuard";
 import { useStackOptions } from "./navigationOptions";
 import type { TopStackParamList } from "./routes";
 
@@ -16,7 +17,11 @@ export function TopNavigator() {
     return (
         <Stack.Navigator screenOptions={useStackOptions()}>
             <Stack.Screen name="Top" component={TopScreen} options={{ headerShown: false }} />
-            <Stack.Screen name="Steps" component={StepsScreen} />
+            <Stack.Screen
+                name="Steps"
+                component={StepsScreen}
+                layout={({ children }) => <DoubleTapGuard>{children}</DoubleTapGuard>}
+            />
             <Stack.Screen name="StepsEdit" component={StepsEditScreen} />
             <Stack.Screen name="SavedSteps" component={SavedStepsScreen} />
             <Stack.Screen name="Templates" component={TemplatesScreen} />

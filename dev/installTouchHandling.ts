@@ -1,4 +1,4 @@
-import { SHORT_HOLD_DURATION_MS } from "@/components/drag/pans";
+import { DRAG_LONG_PRESS_MS } from "@/components/drag/pans";
 
 const MAX_CLICK_DISTANCE_PX = 16;
 
@@ -46,7 +46,7 @@ function isScrollable(element: Element, axis: Axis): boolean {
 function isScrollGesture(startEvent: TouchEvent, firstMoveEvent: TouchEvent): boolean {
     const start = startEvent.touches[0];
     const current = firstMoveEvent.touches[0];
-    if (!start || !current || firstMoveEvent.timeStamp - startEvent.timeStamp >= SHORT_HOLD_DURATION_MS) return false;
+    if (!start || !current || firstMoveEvent.timeStamp - startEvent.timeStamp >= DRAG_LONG_PRESS_MS) return false;
 
     // A drag that needs no hold starts within the browser's touch slop, and a handle claims its touch on a phone too.
     if ((startEvent.target as Element).closest("[data-testid=drag-handle]")) return false;

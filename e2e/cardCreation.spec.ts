@@ -5,7 +5,7 @@ import { getButton, tapButton } from "./support/controls";
 import { expect, test } from "./support/fixtures";
 import { launchApp } from "./support/launchApp";
 import { getPlayCalls } from "./support/playCalls";
-import { doubleTap, tap } from "./support/touch";
+import { doubleTap, tapTarget } from "./support/touch";
 
 const database = buildDatabase({
     cards: [buildCard("Apple"), buildCard("Soap")],
@@ -16,8 +16,8 @@ test.describe("check 2: create a text card", () => {
     test("shows the card last on the checked page", async ({ page }) => {
         await launchApp(page, { database });
         await openNewCard(page, "Wash hands");
-        await tap(page, page.getByRole("checkbox", { name: "Kitchen" }));
-        await tap(page, page.getByRole("checkbox", { name: "Bathroom" }));
+        await tapTarget(page, page.getByRole("checkbox", { name: "Kitchen" }));
+        await tapTarget(page, page.getByRole("checkbox", { name: "Bathroom" }));
         await tapButton(page, "Text");
         await page.getByRole("textbox", { name: "Card text" }).fill("Rub");
 

@@ -5,7 +5,7 @@ import { expect, test } from "./support/fixtures";
 import { launchApp } from "./support/launchApp";
 import { getPlayCalls } from "./support/playCalls";
 import { readStoredDatabase } from "./support/storedData";
-import { longPressDrag, swipe, tap } from "./support/touch";
+import { longPressDrag, swipeTarget, tapTarget } from "./support/touch";
 
 async function draftVoicedCard(page: Page, name: string, fileName: string) {
     await openNewCard(page, name);
@@ -29,18 +29,18 @@ test("a learner finishes steps that a supporter made from a photo, a movie and r
     await test.step("make the cards", async () => {
         await draftVoicedCard(page, "Shoes", "exif-orientation-6.jpg");
         // Unfiled keeps the card apart from the 60 starter cards. The next card starts there too.
-        await tap(page, page.getByRole("checkbox", { name: "My cards" }));
+        await tapTarget(page, page.getByRole("checkbox", { name: "My cards" }));
         await saveCard(page, "Shoes");
         await draftVoicedCard(page, "Wave", "movie-3s.mp4");
         await saveCard(page, "Wave");
     });
 
     await test.step("drag them into a new step set", async () => {
-        await tap(page, page.getByLabel("Top", { exact: true }));
+        await tapTarget(page, page.getByLabel("Top", { exact: true }));
         await tapButton(page, /^Steps/);
         await tapButton(page, "New");
         await tapButton(page, "Edit steps");
-        await tap(page, page.getByRole("tab", { name: "Unfiled" }));
+        await tapTarget(page, page.getByRole("tab", { name: "Unfiled" }));
         await longPressDrag(page, getButton(page, "Shoes"), page.getByTestId("step-canvas"));
         await longPressDrag(page, getButton(page, "Wave"), page.getByTestId("step-canvas"));
         await tapButton(page, "Done");
@@ -51,7 +51,7 @@ test("a learner finishes steps that a supporter made from a photo, a movie and r
         await page.reload();
         await tapButton(page, /^Steps/);
         await tapButton(page, "Step 1: Shoes");
-        await swipe(page, getButton(page, "Step 1: Shoes"), { dx: 160 });
+        await swipeTarget(page, getButton(page, "Step 1: Shoes"), { dx: 160 });
         await expect(page.getByText("2 / 2")).toBeVisible();
         await tapButton(page, "Step 2: Wave");
 
@@ -61,7 +61,7 @@ test("a learner finishes steps that a supporter made from a photo, a movie and r
         // A voice that the player cannot decode would show the muted icon.
         await expect(page.getByTestId("muted-icon")).toHaveCount(0);
 
-        await swipe(page, getButton(page, "Step 2: Wave"), { dx: 160 });
+        await swipeTarget(page, getButton(page, "Step 2: Wave"), { dx: 160 });
     });
 
     await expect(page.getByText("All done")).toBeVisible();

@@ -3,7 +3,7 @@ import { buildDatabase, buildStepSet } from "@/test/helpers/builders";
 import { getButton, tapButton } from "./support/controls";
 import { expect, test } from "./support/fixtures";
 import { launchApp } from "./support/launchApp";
-import { swipe, tap } from "./support/touch";
+import { swipeTarget, tapTarget } from "./support/touch";
 
 /** Rename and Delete together are at least this wide. */
 const SWIPE_ACTIONS_WIDTH = 170;
@@ -19,7 +19,7 @@ async function openSaveView(page: Page, stepSetNames = ["Bedtime", "School"]) {
 }
 
 async function swipeRow(page: Page, stepSetName: string) {
-    await swipe(page, getRow(page, stepSetName), { dx: -150 });
+    await swipeTarget(page, getRow(page, stepSetName), { dx: -150 });
     await expect.poll(async () => (await getRow(page, stepSetName).boundingBox()).x).toBeLessThan(-SWIPE_ACTIONS_WIDTH);
 }
 
@@ -38,7 +38,7 @@ test.describe("check 7: rename and delete a set", () => {
 
     test("removes a swiped and deleted set from the list", async ({ page }) => {
         await tapButton(page, "Delete");
-        await tap(page, page.getByRole("dialog").getByRole("button", { name: "Delete" }));
+        await tapTarget(page, page.getByRole("dialog").getByRole("button", { name: "Delete" }));
         await expect(page.getByRole("button", { name: "0 cards" })).toHaveText([/Bedtime/]);
     });
 });
@@ -53,7 +53,7 @@ test("swiping a second row closes the first", async ({ page }) => {
 test("a vertical swipe on a row scrolls the list", async ({ page }) => {
     const stepSetNames = Array.from({ length: 30 }, (_, index) => `Set ${index + 1}`);
     await openSaveView(page, stepSetNames);
-    await swipe(page, getRow(page, "Set 6"), { dy: -300 });
+    await swipeTarget(page, getRow(page, "Set 6"), { dy: -300 });
     await expect(getRow(page, "Set 1")).not.toBeInViewport();
 });
 

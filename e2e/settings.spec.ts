@@ -4,7 +4,8 @@ import { buildCards, buildDatabase, buildPage, buildStepSet, getIds } from "@/te
 import { getButton, openTab, tapButton } from "./support/controls";
 import { expect, test } from "./support/fixtures";
 import { launchApp } from "./support/launchApp";
-import { doubleTap, longPressDrag, tap } from "./support/touch";
+import { listStoredFiles, readStoredDatabase } from "./support/storedData";
+import { doubleTap, longPressDrag, tapTarget } from "./support/touch";
 
 const cards = buildCards(2);
 const database = buildDatabase({
@@ -20,12 +21,8 @@ async function enterPasscode(page: Page, passcode: string, entryCount = 1) {
     }
 }
 
-function countMediaFiles(page: Page) {
-    return page.evaluate(async () => (await (await caches.open("media")).keys()).length);
-}
-
-function readStoredCardIds(page: Page) {
-    return page.evaluate(() => JSON.parse(localStorage.getItem("database")).data.cards.map((card) => card.id));
+async function readStoredCardIds(page: Page) {
+    return (await readStoredDatabase(page)).cards.map((card) => card.id);
 }
 
 test("check 9: five wrong passcodes lock entry for 60 seconds", async ({ page }) => {
@@ -33,7 +30,7 @@ test("check 9: five wrong passcodes lock entry for 60 seconds", async ({ page })
     await page.clock.setFixedTime(startTimeMs);
     await launchApp(page, { database });
     await openTab(page, "Settings");
-    await tap(page, page.getByRole("switch", { name: "Lock Settings" }));
+    await tapTarget(page, page.getByRole("switch", { name: "Lock Settings" }));
     await enterPasscode(page, "1234", 2);
     await expect(page.getByRole("switch", { name: "Lock Settings" })).toBeChecked();
     await openTab(page, "Top");
@@ -52,7 +49,7 @@ test("check 9: five wrong passcodes lock entry for 60 seconds", async ({ page })
 test("check 10: the steps edit lock hides the pencil", async ({ page }) => {
     await launchApp(page, { database });
     await openTab(page, "Settings");
-    await tap(page, page.getByRole("switch", { name: "Lock steps editing" }));
+    await tapTarget(page, page.getByRole("switch", { name: "Lock steps editing" }));
     await openTab(page, "Top");
     await tapButton(page, /^Steps/);
     await expect(page.getByText("1 / 2")).toBeVisible();
@@ -62,7 +59,7 @@ test("check 10: the steps edit lock hides the pencil", async ({ page }) => {
 test("check 11: a reset leaves only the seed cards and no media file", async ({ page }) => {
     await launchApp(page, { database });
     await openTab(page, "Settings");
-    expect(await countMediaFiles(page)).toBe(6);
+    expect(await listStoredFiles(page, "media")).toHaveLength(6);
 
     await tapButton(page, "Reset database");
     await tapButton(page, "Continue");
@@ -70,7 +67,7 @@ test("check 11: a reset leaves only the seed cards and no media file", async ({ 
     await tapButton(page, "Reset");
 
     await expect.poll(() => readStoredCardIds(page)).toEqual(STARTER_CARDS.map((card) => card.cardId));
-    await expect.poll(() => countMediaFiles(page)).toBe(0);
+    await expect.poll(() => listStoredFiles(page, "media")).toHaveLength(0);
 });
 
 test("check 12: Help shows a message when offline", async ({ page, context }) => {

@@ -2,7 +2,7 @@ import { buildCards, buildDatabase, buildMovieCard, buildStepSet, getIds } from 
 import { expect, test } from "./support/fixtures";
 import { launchApp } from "./support/launchApp";
 import { getPlayCalls } from "./support/playCalls";
-import { createTouchscreen, doubleTap, getPoint, longPress, swipe, tap } from "./support/touch";
+import { createTouchscreen, doubleTap, getPoint, longPress, swipeTarget, tapTarget } from "./support/touch";
 
 const SWIPE_RIGHT = { dx: 140 };
 
@@ -11,7 +11,7 @@ async function openSteps(page, cards, settings = {}) {
         database: buildDatabase({ cards, stepSets: [buildStepSet("Wash", getIds(cards))] }),
         settings,
     });
-    await tap(page, page.getByRole("button", { name: /^Steps/ }));
+    await tapTarget(page, page.getByRole("button", { name: /^Steps/ }));
     await page.getByRole("button", { name: "Close-up" }).waitFor();
 }
 
@@ -27,14 +27,14 @@ async function waitForStep(page, number) {
 
 async function completeStep(page, number) {
     await waitForStep(page, number);
-    await swipe(page, getStep(page, number), SWIPE_RIGHT);
+    await swipeTarget(page, getStep(page, number), SWIPE_RIGHT);
     await page.getByRole("button", { name: `Step ${number}:` }).waitFor({ state: "detached" });
 }
 
 test.describe("check 5: run through the set", () => {
     test.beforeEach(async ({ page }) => {
         await openSteps(page, buildCards(3));
-        await tap(page, getStep(page, 1));
+        await tapTarget(page, getStep(page, 1));
         await completeStep(page, 1);
     });
 
@@ -69,7 +69,7 @@ test.describe("check 6: close up a movie", () => {
     });
 
     test("a tap closes the close-up", async ({ page }) => {
-        await tap(page, page.getByTestId("card-viewer"));
+        await tapTarget(page, page.getByTestId("card-viewer"));
         await expect(page.getByTestId("card-viewer")).toBeHidden();
     });
 });
@@ -82,13 +82,13 @@ test("lifting the finger after the shortest long press keeps the close-up open",
 
 test("a slanted swipe completes the step", async ({ page }) => {
     await openSteps(page, buildCards(8));
-    await swipe(page, getStep(page, 1), { dx: 130, dy: 100 });
+    await swipeTarget(page, getStep(page, 1), { dx: 130, dy: 100 });
     await expect(page.getByText("2 / 8")).toBeVisible();
 });
 
 test("a vertical swipe on a card scrolls the list", async ({ page }) => {
     await openSteps(page, buildCards(8));
-    await swipe(page, getStep(page, 2), { dy: -360 });
+    await swipeTarget(page, getStep(page, 2), { dy: -360 });
     await expect(getStep(page, 1)).not.toBeInViewport();
 });
 
@@ -105,7 +105,7 @@ test("two fingers swiping two steps complete only the focused one", async ({ pag
     await touchscreen.releaseFinger(0);
     await page.getByText("2 / 8").waitFor();
     await touchscreen.releaseFinger(1);
-    await tap(page, page.getByRole("button", { name: "Go back" }));
+    await tapTarget(page, page.getByRole("button", { name: "Go back" }));
 
     await expect(page.getByText("1 / 8")).toBeVisible();
 });
@@ -113,7 +113,7 @@ test("two fingers swiping two steps complete only the focused one", async ({ pag
 test("focusing another step moves no card", async ({ page }) => {
     await openSteps(page, buildCards(8));
     const expectedBox = await getStep(page, 2).boundingBox();
-    await tap(page, await getPoint(getStep(page, 2)));
+    await tapTarget(page, await getPoint(getStep(page, 2)));
     await getStep(page, 2).getByTestId("tile-border").waitFor();
     expect(await getStep(page, 2).boundingBox()).toEqual(expectedBox);
 });
@@ -131,14 +131,23 @@ test("rotation keeps the focused step in view", async ({ page }) => {
 
 test("a swipe on the large card shows the next step", async ({ page }) => {
     await openSteps(page, buildCards(3), { stepsLayout: "oneStep" });
-    await swipe(page, page.getByRole("button", { name: "Now: Card 1" }), SWIPE_RIGHT);
+    await swipeTarget(page, page.getByRole("button", { name: "Now: Card 1" }), SWIPE_RIGHT);
     await expect(page.getByRole("button", { name: "Now: Card 2" })).toBeVisible();
 });
 
 test("a double tap on Back to steps does not press the tab underneath", async ({ page }) => {
     await openSteps(page, buildCards(3));
     await completeStep(page, 1);
-    await tap(page, page.getByRole("button", { name: "Say" }));
+    await tapTarget(page, page.getByRole("button", { name: "Say" }));
     await doubleTap(page, page.getByRole("button", { name: "Back to steps" }));
     await expect(page.getByText("2 / 3")).toBeVisible();
+});
+
+test("a double tap on Restart leaves the first step focused", async ({ page }) => {
+    await openSteps(page, buildCards(2));
+    await completeStep(page, 1);
+    await completeStep(page, 2);
+    await doubleTap(page, page.getByRole("button", { name: "Restart" }));
+    await page.getByTestId("touch-blocker").waitFor({ state: "hidden" });
+    await expect(getStep(page, 1).getByTestId("tile-border")).toBeVisible();
 });

@@ -1,12 +1,9 @@
 import type { Page } from "@playwright/test";
 import { buildCards, buildDatabase, buildStepSet, getIds } from "@/test/helpers/builders";
+import { getButton } from "./support/controls";
 import { expect, test } from "./support/fixtures";
 import { launchApp } from "./support/launchApp";
-import { getPoint, longPressDrag, PRIMARY_FINGER_ID, startLongPress, swipe, tap } from "./support/touch";
-
-function getButton(page: Page, name: string | RegExp) {
-    return page.getByRole("button", { name, exact: true });
-}
+import { getPoint, longPressDrag, PRIMARY_FINGER_ID, startLongPress, swipeTarget, tapTarget } from "./support/touch";
 
 function getSteps(page: Page) {
     return page.getByTestId("step-canvas").getByText(/^Card /);
@@ -16,27 +13,26 @@ async function openEditMode(page: Page, stepCount = 3) {
     const cards = buildCards(40);
     const stepSets = [buildStepSet("Morning", getIds(cards.slice(0, stepCount)))];
     await launchApp(page, { database: buildDatabase({ cards, stepSets }) });
-    await tap(page, getButton(page, /^Steps/));
-    await tap(page, getButton(page, "Edit steps"));
+    await tapTarget(page, getButton(page, /^Steps/));
+    await tapTarget(page, getButton(page, "Edit steps"));
 }
 
-/** Drags without a hold. */
-async function pull(page: Page, source, target) {
+async function dragWithoutLongPress(page: Page, source, target) {
     const from = await getPoint(source);
     const to = await getPoint(target);
-    await swipe(page, from, { dx: to.x - from.x, dy: to.y - from.y });
+    await swipeTarget(page, from, { dx: to.x - from.x, dy: to.y - from.y });
 }
 
 test("check 4: three cards dragged into a new set show 1 / 3", async ({ page }) => {
     await launchApp(page, { database: buildDatabase({ cards: buildCards(40) }) });
-    await tap(page, getButton(page, /^Steps/));
-    await tap(page, getButton(page, "New"));
-    await tap(page, getButton(page, "Edit steps"));
+    await tapTarget(page, getButton(page, /^Steps/));
+    await tapTarget(page, getButton(page, "New"));
+    await tapTarget(page, getButton(page, "Edit steps"));
 
-    await pull(page, getButton(page, "Card 1"), page.getByTestId("step-canvas"));
-    await pull(page, getButton(page, "Card 4"), page.getByTestId("step-canvas"));
-    await pull(page, getButton(page, "Card 6"), page.getByTestId("step-canvas"));
-    await tap(page, getButton(page, "Done"));
+    await dragWithoutLongPress(page, getButton(page, "Card 1"), page.getByTestId("step-canvas"));
+    await dragWithoutLongPress(page, getButton(page, "Card 4"), page.getByTestId("step-canvas"));
+    await dragWithoutLongPress(page, getButton(page, "Card 6"), page.getByTestId("step-canvas"));
+    await tapTarget(page, getButton(page, "Done"));
 
     await expect(page.getByText("1 / 3")).toBeVisible();
 });
@@ -61,13 +57,13 @@ test("a card is picked up from a scrolled list", async ({ page }) => {
 
 test("a swipe along the card list scrolls it", async ({ page }) => {
     await openEditMode(page);
-    await swipe(page, getButton(page, "Card 4"), { dx: -250 });
+    await swipeTarget(page, getButton(page, "Card 4"), { dx: -250 });
     await expect(getButton(page, "Card 1")).not.toBeInViewport();
 });
 
 test("the handle reorders a scrollable canvas without a hold", async ({ page }) => {
     await openEditMode(page, 8);
-    await pull(page, page.getByTestId("drag-handle").nth(2), page.getByTestId("drag-handle").first());
+    await dragWithoutLongPress(page, page.getByTestId("drag-handle").nth(2), page.getByTestId("drag-handle").first());
     await expect(getButton(page, "Step 1: Card 3")).toBeVisible();
 });
 
@@ -79,7 +75,7 @@ test("a held step is reordered from anywhere on its row", async ({ page }) => {
 
 test("a vertical swipe on a step scrolls the canvas", async ({ page }) => {
     await openEditMode(page, 12);
-    await swipe(page, getButton(page, "Step 4: Card 4"), { dy: -180 });
+    await swipeTarget(page, getButton(page, "Step 4: Card 4"), { dy: -180 });
     await expect(getButton(page, /^Step 1:/)).not.toBeInViewport();
 });
 
@@ -94,7 +90,7 @@ test("a step that rests below the canvas scrolls it to the end", async ({ page }
 
 test("a swipe to the left removes a step, also from its handle", async ({ page }) => {
     await openEditMode(page);
-    await swipe(page, page.getByTestId("drag-handle").nth(1), { dx: -150 });
+    await swipeTarget(page, page.getByTestId("drag-handle").nth(1), { dx: -150 });
     await expect(getSteps(page)).toHaveText(["Card 1", "Card 3"]);
 });
 
@@ -103,7 +99,7 @@ test.describe("side by side", () => {
 
     test("a card that is pulled sideways is inserted without a hold", async ({ page }) => {
         await openEditMode(page);
-        await pull(page, getButton(page, "Card 8"), getButton(page, "Step 2: Card 2"));
+        await dragWithoutLongPress(page, getButton(page, "Card 8"), getButton(page, "Step 2: Card 2"));
         await expect(getSteps(page)).toHaveText(["Card 1", "Card 8", "Card 2", "Card 3"]);
     });
 });

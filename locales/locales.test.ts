@@ -2,7 +2,7 @@ import { createI18n } from "./createI18n";
 import { en } from "./en";
 import { ja } from "./ja";
 
-const HOSTILE_NAME = `🧼 "e\u0301" {{name}} {{count}} {{position}} $t(common.ok) $& <b>`;
+const HOSTILE_NAME = `🧼 "e\u0301" {{name}} {{count}} {{position}} $t(common.save) $& <b>`;
 
 function listStrings(resources, prefix = "") {
     return Object.entries(resources).flatMap(([key, value]) =>

@@ -2,7 +2,7 @@ import dayjs, { type Dayjs } from "dayjs";
 import type { Settings } from "./settings";
 
 export const PASSCODE_LENGTH = 4;
-export const MAX_FAILED_ATTEMPTS = 5;
+const MAX_FAILED_ATTEMPTS = 5;
 export const LOCKOUT_DURATION_MS = 60_000;
 
 export type Lockout = Pick<Settings, "failedAttempts" | "lockoutUntil">;

@@ -60,7 +60,7 @@ export interface MediaPicker {
     /** Resolves to photos and movies in the order of selection. */
     pickFromAlbum(selectionLimit: number): Promise<PickedMedia[]>;
     captureWithCamera(type: MediaType): Promise<PickedMedia[]>;
-    /** Resolves once to the result of a pick during which Android destroyed the activity, and otherwise to `[]`. */
+    /** Resolves once to the result of a pick during which Android ended the app, and otherwise to `[]`. */
     getPendingMedia(): Promise<PickedMedia[]>;
 }
 
@@ -117,7 +117,7 @@ export interface MoviePlayerProps {
 
 /** Everything that cannot run in Jest or in a browser. The entry point passes it to `App`. */
 export interface Services {
-    deviceLanguage: Language;
+    getDeviceLanguage(): Language;
     helpUrl: string;
     keyValueStore: KeyValueStore;
     fileStore: FileStore;

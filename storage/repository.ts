@@ -10,6 +10,7 @@ import {
     moveDraftFiles,
     PENDING_DRAFT_PATH,
     readPendingDraft,
+    writePendingDraft,
     type ApplyDrafts,
     type DraftCard,
 } from "./draftFiles";
@@ -27,7 +28,8 @@ export function createRepository(
     databaseState: DocumentState<Database>,
     settingsState: DocumentState<Settings>,
 ) {
-    const { keyValueStore, fileStore, deviceLanguage } = services;
+    const { keyValueStore, fileStore } = services;
+    const deviceLanguage = services.getDeviceLanguage();
     const mutex = new Mutex();
 
     const hasFiles = async (directory: StorageDirectory) => (await fileStore.listFiles(directory)).length > 0;
@@ -136,7 +138,7 @@ export function createRepository(
         deleteDraftFiles: withMutex((paths: string[]) => deleteFiles(fileStore, paths.filter(isDraftPath))),
         deleteStaleDraftFiles: withMutex(() => deleteFiles(fileStore, staleDraftPaths.splice(0))),
 
-        savePendingDraft: withMutex((draft: unknown) => fileStore.writeText(PENDING_DRAFT_PATH, JSON.stringify(draft))),
+        savePendingDraft: withMutex((draft: unknown) => writePendingDraft(fileStore, draft)),
         loadPendingDraft: withMutex(() => readPendingDraft(fileStore)),
         clearPendingDraft: withMutex(clearPendingDraft),
     };

@@ -18,7 +18,7 @@ export function createStores(services: Services, reportError: (error: unknown) =
         services,
         reportError,
         databaseStore: createStore<Database>(() => ({ cards: [], pages: [], stepSets: [] })),
-        settingsStore: createStore(() => createDefaultSettings(services.deviceLanguage)),
+        settingsStore: createStore(() => createDefaultSettings(services.getDeviceLanguage())),
         sessionStore: createStore<SessionState>(() => ({
             isSettingsUnlocked: false,
             galleryPageId: null,

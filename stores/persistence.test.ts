@@ -16,7 +16,7 @@ describe("a first run", () => {
     });
 
     it("has the default settings in the device's language", async () => {
-        const app = await launchApp(createFakeServices({ deviceLanguage: "ja" }));
+        const app = await launchApp(createFakeServices({ getDeviceLanguage: () => "ja" }));
 
         expect(app.getSettings()).toEqual({ ...createDefaultSettings("en"), cardLanguage: "ja" });
     });

@@ -64,3 +64,9 @@ it("completeStep acts once when called twice with the same index", () => {
     actions.completeStep(0);
     expect(services.haptics.playLightImpact).toHaveBeenCalledTimes(1);
 });
+
+it("reordering the step sets keeps the set that opened as the first one", () => {
+    const { actions, stepRunStore } = createRunningStores();
+    actions.moveStepSet(1, 0);
+    expect(stepRunStore.getState().run.stepSetId).toBe("Wash");
+});

@@ -98,6 +98,10 @@ export function createStepRunActions(context: StoreContext, { playCard, stopMovi
         startStepRun(): void {
             const stepSet = getOpenStepSet();
             if (!stepSet) return;
+            // Stores the fallback, so that reordering the step sets does not open another one.
+            if (stepSet.id !== settingsStore.getState().openStepSetId) {
+                settingsStore.setState({ openStepSetId: stepSet.id });
+            }
             stepRunStore.setState({
                 isStarted: true,
                 run: createStepRun(stepSet.id),

@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { findCellIndex, type Point } from "@/components/drag/geometry";
 import type { ScrollControl } from "@/components/drag/scrollControl";
-import { useSettledValue } from "@/hooks/useSettledValue";
+import { useDebouncedValue } from "@/hooks/useDebouncedValue";
 import { CardGridCell, type CardCallbacks } from "./CardGridCell";
 import { getCellGrid, GRID_PADDING, type GridLayout } from "./gridLayout";
 import { useGridLayout } from "./useGridLayout";
@@ -26,6 +26,8 @@ interface CardGridProps extends CardCallbacks {
     bottomInset?: number;
     /** A page beside the selected one mounts only the rows that a swipe reveals. */
     isOffScreen?: boolean;
+    /** The grid scrolls to its top when this changes. */
+    searchQuery?: string;
     scrollControl?: ScrollControl;
     draggedCardId?: string;
     /** The first tap has already called `onCardPress`. */
@@ -39,6 +41,7 @@ function LaidOutCardGrid({
     columnCount,
     bottomInset = 0,
     isOffScreen = false,
+    searchQuery,
     scrollControl,
     draggedCardId,
     onCardPress,
@@ -47,8 +50,8 @@ function LaidOutCardGrid({
     layout,
 }: CardGridProps & { layout: GridLayout }) {
     const { tileWidth, cellHeight } = layout;
-    const drawDistance = useSettledValue(isOffScreen ? 0 : DRAW_DISTANCE, 0);
-    const { listRef, handleScroll, getScrollOffset } = useListScroll<string>(scrollControl);
+    const drawDistance = useDebouncedValue(isOffScreen ? 0 : DRAW_DISTANCE, 0);
+    const { listRef, handleScroll, getScrollOffset } = useListScroll<string>(scrollControl, searchQuery);
 
     function handleDoubleTap(point: Point): void {
         const grid = getCellGrid(layout, { x: 0, y: 0, width, height: Infinity }, cardIds.length);

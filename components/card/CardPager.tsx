@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { MeasuredView } from "@/components/layout/MeasuredView";
-import { useSettledValue } from "@/hooks/useSettledValue";
+import { useDebouncedValue } from "@/hooks/useDebouncedValue";
 import { useServices } from "@/hooks/useStores";
 import type { Page } from "@/models/page";
 
@@ -24,10 +24,10 @@ interface CardPagerProps {
 /** The native pager mounts every page, so only the selected page and, later, its neighbours get content. */
 export function CardPager({ pages, selectedIndex, isSwipeEnabled = true, onPageSelect, renderPage }: CardPagerProps) {
     const { Pager } = useServices();
-    const settledIndex = useSettledValue(selectedIndex, null);
+    const debouncedIndex = useDebouncedValue(selectedIndex, null);
 
     function hasContent(index: number): boolean {
-        return index === selectedIndex || (settledIndex !== null && Math.abs(index - settledIndex) <= 1);
+        return index === selectedIndex || (debouncedIndex !== null && Math.abs(index - debouncedIndex) <= 1);
     }
 
     function selectPageAt(pageIndex: number): void {

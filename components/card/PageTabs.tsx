@@ -12,7 +12,7 @@ import Animated, { useAnimatedStyle, useReducedMotion, withTiming } from "react-
 import type { Rect } from "@/components/drag/geometry";
 import { recordScrollOffset, type ScrollControl } from "@/components/drag/scrollControl";
 import { useFontScale } from "@/hooks/useFontScale";
-import { useSettledValue } from "@/hooks/useSettledValue";
+import { useDebouncedValue } from "@/hooks/useDebouncedValue";
 import type { Page } from "@/models/page";
 import { colors } from "@/theme/colors";
 import { ANIMATION_DURATION_MS } from "@/theme/metrics";
@@ -84,8 +84,8 @@ export function PageTabs({ pages, selectedIndex, drop, onPageSelect }: PageTabsP
     const height = usePageTabsHeight();
     const [widthsByPageId, setWidthsByPageId] = useState<Record<string, number>>({});
     const maxVisibleTabCount = Math.ceil(useWindowDimensions().width / MIN_TAB_WIDTH);
-    const isSettled = useSettledValue(true, false);
-    const mountedPages = isSettled ? pages : pages.slice(0, selectedIndex + maxVisibleTabCount);
+    const mountsAllTabs = useDebouncedValue(true, false);
+    const mountedPages = mountsAllTabs ? pages : pages.slice(0, selectedIndex + maxVisibleTabCount);
 
     const tabRects = useMemo(() => {
         const tabWidths = pages.map((page) => widthsByPageId[page.id] ?? 0);

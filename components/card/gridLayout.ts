@@ -4,7 +4,7 @@ import { getFittingTileWidth, getTileMetrics, type TileStyle } from "./tileMetri
 
 /** With half a gap inside each cell, the outer tiles align with the 16-point gutter. */
 export const GRID_PADDING = 12;
-export const GRID_GAP = 8;
+const GRID_GAP = 8;
 
 export interface GridLayout {
     columnCount: number;

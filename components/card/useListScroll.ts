@@ -3,8 +3,11 @@ import { useEffect, useRef } from "react";
 import type { NativeScrollEvent, NativeSyntheticEvent } from "react-native";
 import { recordScrollOffset, type ScrollControl } from "@/components/drag/scrollControl";
 
-/** Tracks a FlashList's offset and connects the list to `control`, which may pass from one mounted list to another. */
-export function useListScroll<Item>(control: ScrollControl | undefined) {
+/**
+ * Tracks a FlashList's offset and connects the list to `control`, which may pass from one mounted list to another.
+ * A new `searchQuery` scrolls to the first match.
+ */
+export function useListScroll<Item>(control: ScrollControl | undefined, searchQuery: string | undefined) {
     const listRef = useRef<FlashListRef<Item>>(null);
     const offsetRef = useRef(0);
 
@@ -12,6 +15,10 @@ export function useListScroll<Item>(control: ScrollControl | undefined) {
         control?.scrollRef(listRef.current?.getNativeScrollRef());
         control?.offset.set(offsetRef.current);
     }, [control]);
+
+    useEffect(() => {
+        if (offsetRef.current > 0) listRef.current?.scrollToTop();
+    }, [searchQuery]);
 
     function handleScroll({ nativeEvent: { contentOffset } }: NativeSyntheticEvent<NativeScrollEvent>): void {
         // A list scrolls along one axis, so the other term is 0.

@@ -10,8 +10,7 @@ export interface ConfirmationOptions {
     isDestructive?: boolean;
     /** Disables the confirm button at first, so that a double tap on the previous dialog cannot pass this one. */
     confirmDelayMs?: number;
-    /** Without it, the dialog is a message with one button. */
-    onConfirm?: () => void;
+    onConfirm: () => void;
 }
 
 interface ConfirmationDialogProps extends ConfirmationOptions {
@@ -40,7 +39,7 @@ export function ConfirmationDialog({
                 {...buttonProps}
                 isConfirmDisabled={isConfirmDisabled}
                 onConfirm={() => onClose(onConfirm)}
-                onCancel={onConfirm && (() => onClose())}
+                onCancel={() => onClose()}
             />
         </DialogFrame>
     );

@@ -8,8 +8,7 @@ interface DialogButtonsProps {
     isDestructive?: boolean;
     isConfirmDisabled?: boolean;
     onConfirm: () => void;
-    /** Without it, there is no Cancel button. */
-    onCancel?: () => void;
+    onCancel: () => void;
 }
 
 /** The buttons share a row, and stack when their labels do not fit. */
@@ -28,14 +27,12 @@ export function DialogButtons({
         // The padding is outside the row, because Yoga resolves the buttons' percentages against the row's parent.
         <View className="px-5 pb-5">
             <View className="flex-row flex-wrap gap-3">
-                {onCancel && (
-                    <Button
-                        label={cancelLabel ?? t("common.cancel")}
-                        variant="tinted"
-                        className={buttonClass}
-                        onPress={onCancel}
-                    />
-                )}
+                <Button
+                    label={cancelLabel ?? t("common.cancel")}
+                    variant="tinted"
+                    className={buttonClass}
+                    onPress={onCancel}
+                />
                 <Button
                     label={confirmLabel}
                     variant={isDestructive ? "destructive" : "filled"}

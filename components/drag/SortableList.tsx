@@ -5,7 +5,7 @@ import { DragArea } from "./DragArea";
 import { DRAG_HANDLE_WIDTH, DragHandle } from "./DragHandle";
 import { DragOverlay } from "./DragOverlay";
 import { findCellIndex, getCellRect, getContentHeight, getDropIndex, type CellGrid, type Rect } from "./geometry";
-import { createHandlePan, createHoldPan, SHORT_HOLD_DURATION_MS } from "./pans";
+import { createHandlePan, createLongPressPan, DRAG_LONG_PRESS_MS } from "./pans";
 import { useScrollControl } from "./scrollControl";
 import { SortableRows, type RowSource } from "./SortableRows";
 import { useDrag } from "./useDrag";
@@ -32,7 +32,7 @@ function SizedSortableList<Item>({ items, getKey, renderRow, onMove, size }: Sor
         items,
         pans: [
             createHandlePan(rect, DRAG_HANDLE_WIDTH).withTestId("row-handle"),
-            createHoldPan(rect, SHORT_HOLD_DURATION_MS).withTestId("row-hold"),
+            createLongPressPan(rect, DRAG_LONG_PRESS_MS).withTestId("row-hold"),
         ],
         findSource: (point) => {
             "worklet";

@@ -1,9 +1,9 @@
-import { createHandlePan, createHoldPan, createPullPan } from "./pans";
+import { createHandlePan, createLongPressPan, createPullPan } from "./pans";
 
 const rect = { x: 10, y: 50, width: 300, height: 400 };
 
 it("limits a pan to the touches that start in its rectangle", () => {
-    expect(createHoldPan(rect, 500).config.hitSlop).toEqual({ left: -10, top: -50, width: 300, height: 400 });
+    expect(createLongPressPan(rect, 500).config.hitSlop).toEqual({ left: -10, top: -50, width: 300, height: 400 });
 });
 
 it("limits a handle pan to the end of the rows", () => {

@@ -2,7 +2,7 @@ import { Gesture, type PanGesture } from "react-native-gesture-handler";
 import type { Rect } from "./geometry";
 
 /** For lists in which a long press has no other meaning. */
-export const SHORT_HOLD_DURATION_MS = 250;
+export const DRAG_LONG_PRESS_MS = 250;
 /** Below the distance at which a native scroll view claims a touch: 8 on Android and 10 on iOS. */
 const HANDLE_ACTIVATION_DISTANCE = 4;
 const PULL_ACTIVATION_DISTANCE = 8;
@@ -15,8 +15,8 @@ function createPan({ x, y, width, height }: Rect): PanGesture {
 }
 
 /** Starts a drag after a hold in `rect`. Moving earlier leaves the touch to the scroll view or the pager. */
-export function createHoldPan(rect: Rect, holdDurationMs: number): PanGesture {
-    return createPan(rect).activateAfterLongPress(holdDurationMs);
+export function createLongPressPan(rect: Rect, longPressDurationMs: number): PanGesture {
+    return createPan(rect).activateAfterLongPress(longPressDurationMs);
 }
 
 /** Starts a drag without a hold. Nothing in `rect` may scroll along `axis`. */

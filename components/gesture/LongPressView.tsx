@@ -17,7 +17,7 @@ export function LongPressView({ onLongPress, children }: LongPressViewProps) {
     const longPress = Gesture.LongPress().minDuration(durationMs).runOnJS(true).onStart(onLongPress);
 
     return (
-        <GestureDetector gesture={longPress} touchAction="pan-y">
+        <GestureDetector gesture={longPress}>
             <View collapsable={false}>{children}</View>
         </GestureDetector>
     );

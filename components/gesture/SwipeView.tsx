@@ -59,7 +59,7 @@ export function SwipeView({
     const backgroundStyle = useAnimatedStyle(() => ({ opacity: Math.min(1, distance.get() / MIN_SWIPE_DISTANCE) }));
 
     return (
-        <GestureDetector gesture={pan} touchAction="pan-y">
+        <GestureDetector gesture={pan}>
             <View collapsable={false}>
                 {background !== undefined && (
                     <Animated.View aria-hidden style={[StyleSheet.absoluteFill, backgroundStyle]}>

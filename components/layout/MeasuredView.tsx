@@ -24,7 +24,7 @@ export function MeasuredView({ className = "flex-1", children }: MeasuredViewPro
         setHeight(size.height);
     }
 
-    // `measure` answers before the first paint, and `onLayout` only after it.
+    // `measure` calls back before the first paint, and `onLayout` only after it.
     useLayoutEffect(() => viewRef.current?.measure((_x, _y, width, height) => updateSize({ width, height })), []);
 
     return (

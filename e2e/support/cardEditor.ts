@@ -1,10 +1,10 @@
 import { expect, type Page } from "@playwright/test";
 import { getButton, tapButton } from "./controls";
 import { chooseMediaFiles } from "./mediaFiles";
-import { tap } from "./touch";
+import { tapTarget } from "./touch";
 
 export async function openNewCard(page: Page, name: string) {
-    await tap(page, page.getByLabel("Create a card").last());
+    await tapTarget(page, page.getByLabel("Create a card").last());
     await page.getByRole("textbox", { name: "Name", exact: true }).fill(name);
 }
 

@@ -1,7 +1,7 @@
 import fs from "node:fs";
 import path from "node:path";
 import type { Locator, Page } from "@playwright/test";
-import { tap } from "./touch";
+import { tapTarget } from "./touch";
 
 const FIXTURE_DIRECTORY = path.join(__dirname, "../../test/fixtures/media");
 
@@ -25,6 +25,6 @@ export function readMediaFixture(fileName: string) {
 
 /** Taps `button` and answers the file chooser that it opens with files from test/fixtures/media/. */
 export async function chooseMediaFiles(page: Page, button: Locator, ...fileNames: string[]) {
-    const [fileChooser] = await Promise.all([page.waitForEvent("filechooser"), tap(page, button)]);
+    const [fileChooser] = await Promise.all([page.waitForEvent("filechooser"), tapTarget(page, button)]);
     await fileChooser.setFiles(fileNames.map(readMediaFixture));
 }

@@ -16,7 +16,7 @@ const DEFAULT_LONG_PRESS_MS = 700;
 
 // Events in one Promise.all are sent without waiting for the page, so a busy machine cannot turn them into a long press.
 
-export async function tap(page: Page, target: TouchTarget) {
+export async function tapTarget(page: Page, target: TouchTarget) {
     const point = await getStablePoint(target);
     const touchscreen = await createTouchscreen(page);
     await Promise.all([
@@ -37,7 +37,7 @@ export async function doubleTap(page: Page, target: TouchTarget) {
 }
 
 /** Moves a finger from `target` by `dx` and `dy` pixels. A vertical swipe scrolls. */
-export async function swipe(page: Page, target: TouchTarget, { dx = 0, dy = 0 }) {
+export async function swipeTarget(page: Page, target: TouchTarget, { dx = 0, dy = 0 }) {
     const start = await getStablePoint(target);
     const [firstPoint = start, ...remainingPoints] = interpolatePoints(start, { x: start.x + dx, y: start.y + dy });
     const touchscreen = await createTouchscreen(page);

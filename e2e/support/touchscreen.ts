@@ -23,7 +23,7 @@ export async function getStablePoint(target: TouchTarget): Promise<Point> {
     if ("x" in target) return target;
 
     await target.scrollIntoViewIfNeeded();
-    await target.page().getByTestId("touch-blocker").waitFor({ state: "hidden" });
+    await target.page().getByTestId("touch-blocker").filter({ visible: true }).first().waitFor({ state: "hidden" });
     return getPoint(target);
 }
 

@@ -1,6 +1,5 @@
 export const common = {
     appName: "Ippo",
-    ok: "OK",
     cancel: "Cancel",
     close: "Close",
     back: "Back",

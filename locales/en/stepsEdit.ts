@@ -2,7 +2,6 @@ export const stepsEdit = {
     undo: "Undo",
     newCard: "New card",
     recordVoices: "Record voices",
-    coverAndRewards: "Cover and rewards",
     addHint: "Drag a card here, or tap it",
     fullHint: "Remove a step to add another",
 };

@@ -2,7 +2,6 @@ import type { en } from "../en";
 
 export const common: typeof en.common = {
     appName: "いっぽ",
-    ok: "OK",
     cancel: "キャンセル",
     close: "とじる",
     back: "もどる",

@@ -20,7 +20,7 @@ export const errors: typeof en.errors = {
     cameraDenied: "端末の設定でカメラを許可してください",
     albumDenied: "端末の設定で写真を許可してください",
     saveFailed: "保存できませんでした。端末の空き容量を増やしてください",
-    resetFailed: "リセットが完了しませんでした。もう一度お試しください",
+    resetFailed: "初期化が完了しませんでした。もう一度お試しください",
     helpOffline: "ヘルプには インターネットが ひつようです",
     unexpected: "問題が起きました。もう一度お試しください",
     permissionReason: "カードを作るためだけに使います。端末の外には何も送りません。",
@@ -30,7 +30,7 @@ export const errors: typeof en.errors = {
     loadIssues: {
         databaseUnreadable: {
             title: "カードを開けませんでした",
-            message: "何も削除されていません。開けるようになるまで、最初のカードを表示します。",
+            message: "何も削除されていません。開けるようになるまで、初期カードを表示します。",
         },
         recordsUnreadable: {
             title: "一部のカードやてじゅんを開けませんでした",

@@ -9,5 +9,5 @@ export const recorder: typeof en.recorder = {
     recording: "録音中 {{elapsed}} / {{limit}}",
     recorded: "録音済み",
     recordedWithDuration: "録音済み {{duration}}",
-    soundOff: "音がオフです。「せってい」でオンにしてください",
+    soundOff: "サウンドがオフです。「せってい」でオンにしてください",
 };

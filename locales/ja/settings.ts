@@ -42,7 +42,7 @@ export const settings: typeof en.settings = {
         label: "データベースを初期化",
         firstTitle: "初期化しますか？",
         firstMessage:
-            "作成したカード、写真、動画、音声、ページ、てじゅんを削除し、最初のカードに戻します。設定とロックは残ります。",
+            "作成したカード、写真、動画、音声、ページ、てじゅんを削除し、初期カードに戻します。設定とロックは残ります。",
         firstConfirm: "続ける",
         finalTitle: "本当にすべて削除しますか？",
         finalMessage: "バックアップはありません。元に戻すことはできません。",

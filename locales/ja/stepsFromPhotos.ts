@@ -15,7 +15,7 @@ export const stepsFromPhotos: typeof en.stepsFromPhotos = {
     removeTitle: "ステップ{{stepNumber}}を外しますか？",
     progress: "追加中 {{fileNumber}} / {{fileCount}}",
     cancelImport: "中止",
-    refusedTitle_one: "{{count}}件は追加できません",
-    refusedTitle_other: "{{count}}件は追加できません",
+    refusedTitle_one: "{{count}}件は追加できませんでした",
+    refusedTitle_other: "{{count}}件は追加できませんでした",
     unnamedFile: "{{fileNumber}}番目のファイル",
 };

@@ -22,7 +22,7 @@ interface GalleryPageProps {
 
 export const GalleryPage = memo(function GalleryPage({ page, isOrganizing, ...gridProps }: GalleryPageProps) {
     const { showMenu } = useDialogs();
-    const { speakCard, editCard, getMenuItems } = useCardCommands();
+    const { playCardTile, editCard, getMenuItems } = useCardCommands();
     const cardLanguage = useSetting("cardLanguage");
     const cardsPerRow = useCardsPerRow();
     const isLocked = useSetting("cardEditLock");
@@ -44,7 +44,7 @@ export const GalleryPage = memo(function GalleryPage({ page, isOrganizing, ...gr
             columnCount={cardsPerRow}
             // The last row can scroll clear of the pads.
             bottomInset={isLocked ? 0 : padHeight}
-            onCardPress={isOrganizing ? showCardMenu : speakCard}
+            onCardPress={isOrganizing ? showCardMenu : playCardTile}
             onCardDoubleTap={isLocked || isOrganizing ? undefined : editCard}
             getAccessibilityActions={isLocked ? undefined : getCardItems}
         />

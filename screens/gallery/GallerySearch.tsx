@@ -15,7 +15,7 @@ import { useCardCommands } from "./useCardCommands";
 /** Searches every page. A result belongs to no one page, so it plays and opens the editor but cannot be dragged. */
 export function GallerySearch({ onClose }: { onClose: () => void }) {
     const { t } = useTranslation();
-    const { speakCard, editCard, getEditItem } = useCardCommands();
+    const { playCardTile, editCard, getEditItem } = useCardCommands();
     const cardsPerRow = useCardsPerRow();
     const isLocked = useSetting("cardEditLock");
     const [query, setQuery] = useState("");
@@ -35,9 +35,10 @@ export function GallerySearch({ onClose }: { onClose: () => void }) {
                             <CardGrid
                                 gridKey="gallery-search"
                                 cardIds={cardIds}
+                                searchQuery={query}
                                 width={width}
                                 columnCount={cardsPerRow}
-                                onCardPress={speakCard}
+                                onCardPress={playCardTile}
                                 onCardDoubleTap={isLocked ? undefined : editCard}
                                 getAccessibilityActions={isLocked ? undefined : getCardItems}
                             />

@@ -26,7 +26,7 @@ export function useCardCommands() {
             removeFromPage: t("gallery.removeFromPage"),
         };
 
-        function speakCard(card: Card, tileKey: string): void {
+        function playCardTile(card: Card, tileKey: string): void {
             actions.playCard(card, tileKey, { playsMovie: false });
         }
 
@@ -108,6 +108,6 @@ export function useCardCommands() {
             ];
         }
 
-        return { speakCard, editCard, moveCard, copyCard, removeCard, promptCopyCard, getEditItem, getMenuItems };
+        return { playCardTile, editCard, moveCard, copyCard, removeCard, promptCopyCard, getEditItem, getMenuItems };
     }, [t, navigation, actions, databaseStore, showMenu]);
 }

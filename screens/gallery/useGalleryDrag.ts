@@ -1,6 +1,6 @@
 import { getStripWidth } from "@/components/card/PageTabs";
 import { findCellIndex, getContentHeight, type Point, type Rect } from "@/components/drag/geometry";
-import { createHoldPan } from "@/components/drag/pans";
+import { createLongPressPan } from "@/components/drag/pans";
 import { useScrollControl, type AutoScrollArea } from "@/components/drag/scrollControl";
 import { useDrag } from "@/components/drag/useDrag";
 import { useActions, useSetting } from "@/hooks/useStores";
@@ -69,7 +69,7 @@ export function useGalleryDrag({ pages, page, pagerRect, geometry }: GalleryDrag
     const drag = useDrag<{ index: number; point: Point }, GalleryTarget>({
         items: page.cardIds,
         pans: [
-            createHoldPan(pagerRect, longPressDurationMs)
+            createLongPressPan(pagerRect, longPressDurationMs)
                 .enabled(!isLocked && page.cardIds.length > 0)
                 .withTestId("gallery-hold"),
         ],

@@ -135,7 +135,7 @@ describe("the menu of a row", () => {
         expect(screen.getByRole("button", { name: "Morning, 2 cards" })).toBeSelected();
     });
 
-    it.each(["{{x}}", "$t(common.ok)", '<b>"Hi"</b>', "👨‍👩‍👧 あさ"])(
+    it.each(["{{x}}", "$t(common.save)", '<b>"Hi"</b>', "👨‍👩‍👧 あさ"])(
         "shows the name %s as typed when deleting",
         async (name) => {
             await openSaveView({ database: buildDatabase({ stepSets: [buildStepSet(name)] }) });

@@ -62,6 +62,7 @@ export function StepSetCardPickerScreen({ route }: StepSetCardPickerProps) {
                         <CardGrid
                             gridKey="stepSetCardPicker"
                             cardIds={cardIds}
+                            searchQuery={query}
                             width={width}
                             columnCount={Math.max(MIN_COLUMN_COUNT, Math.round(width / PREFERRED_COLUMN_WIDTH))}
                             onCardPress={selectCard}

@@ -4,7 +4,7 @@ import { Pressable, View } from "react-native";
 import { BackButton } from "@/components/button/BackButton";
 import { HeaderButton } from "@/components/button/HeaderButton";
 import { useDialogs } from "@/components/dialog/DialogProvider";
-import { getAccessibilityActionProps, type MenuItem } from "@/components/dialog/menuItem";
+import { getAccessibilityActionProps, getMoveItems, type MenuItem } from "@/components/dialog/menuItem";
 import { SortableList } from "@/components/drag/SortableList";
 import { Screen } from "@/components/layout/Screen";
 import { ScreenHeader } from "@/components/layout/ScreenHeader";
@@ -30,26 +30,11 @@ export function ListManager<Item extends Page | StepSet>(props: ListManagerProps
     const { showMenu } = useDialogs();
 
     function getMenuItems(item: Item, index: number): MenuItem[] {
-        const menuItems: MenuItem[] = [
+        return [
             { label: t("common.rename"), icon: "pencil-outline", onPress: () => onRename(item) },
+            ...getMoveItems(t, index, index === items.length - 1, (toIndex) => onMove(index, toIndex)),
+            { label: t("common.delete"), icon: "trash-outline", isDestructive: true, onPress: () => onDelete(item) },
         ];
-        if (index > 0) {
-            menuItems.push({ label: t("common.moveUp"), icon: "arrow-up", onPress: () => onMove(index, index - 1) });
-        }
-        if (index < items.length - 1) {
-            menuItems.push({
-                label: t("common.moveDown"),
-                icon: "arrow-down",
-                onPress: () => onMove(index, index + 1),
-            });
-        }
-        menuItems.push({
-            label: t("common.delete"),
-            icon: "trash-outline",
-            isDestructive: true,
-            onPress: () => onDelete(item),
-        });
-        return menuItems;
     }
 
     function renderRow(item: Item, index: number) {

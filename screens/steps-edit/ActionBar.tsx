@@ -67,7 +67,7 @@ export function ActionBar({ stepSet: { id, cardIds } }: { stepSet: StepSet }) {
                 </>
             )}
             <ActionButton
-                label={t("stepsEdit.coverAndRewards")}
+                label={t("savedSteps.options.title")}
                 icon="gift-outline"
                 onPress={() => navigation.navigate("StepSetOptions", { stepSetId: id })}
             />

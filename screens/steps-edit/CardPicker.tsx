@@ -18,9 +18,10 @@ interface CardPickerProps extends Pick<CardCallbacks, "onCardPress"> {
     draggedCardId?: string;
 }
 
-function CardList({ picker: { cardIds, isFiltered }, layout, ...listProps }: CardPickerProps) {
+function CardList({ picker: { cardIds, query, isFiltered }, layout, ...otherProps }: CardPickerProps) {
     const { t } = useTranslation();
     const { grid, tileWidth, blockSize } = layout;
+    const listProps = { ...otherProps, cardIds, searchQuery: query ?? undefined };
 
     // An EmptyState is taller than a list with one row.
     if (cardIds.length === 0) {
@@ -32,15 +33,9 @@ function CardList({ picker: { cardIds, isFiltered }, layout, ...listProps }: Car
     }
 
     return blockSize === null ? (
-        <CardGrid
-            gridKey="steps-edit"
-            cardIds={cardIds}
-            width={grid.rect.width}
-            columnCount={grid.columnCount}
-            {...listProps}
-        />
+        <CardGrid gridKey="steps-edit" width={grid.rect.width} columnCount={grid.columnCount} {...listProps} />
     ) : (
-        <HorizontalCardList cardIds={cardIds} grid={grid} tileWidth={tileWidth} blockSize={blockSize} {...listProps} />
+        <HorizontalCardList grid={grid} tileWidth={tileWidth} blockSize={blockSize} {...listProps} />
     );
 }
 

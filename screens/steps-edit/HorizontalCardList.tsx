@@ -17,15 +17,16 @@ interface HorizontalCardListProps extends Pick<CardCallbacks, "onCardPress"> {
     grid: CellGrid;
     tileWidth: number;
     blockSize: number;
+    searchQuery?: string;
     scrollControl: ScrollControl;
     draggedCardId?: string;
 }
 
 /** Cards in blocks that are about one screen wide, so that the visible ones read row by row as in Gallery. */
 export function HorizontalCardList(props: HorizontalCardListProps) {
-    const { cardIds, grid, tileWidth, blockSize, scrollControl, draggedCardId, onCardPress } = props;
+    const { cardIds, grid, tileWidth, blockSize, searchQuery, scrollControl, draggedCardId, onCardPress } = props;
     const blocks = useMemo(() => splitIntoChunks(cardIds, blockSize), [cardIds, blockSize]);
-    const { listRef, handleScroll } = useListScroll<string[]>(scrollControl);
+    const { listRef, handleScroll } = useListScroll<string[]>(scrollControl, searchQuery);
 
     // Keys are indexes, so that a recycled block reuses its tiles.
     function renderBlock({ item: blockCardIds }: ListRenderItemInfo<string[]>) {

@@ -2,11 +2,12 @@ import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 import { useDialogs } from "@/components/dialog/DialogProvider";
-import { getAccessibilityActionProps, type MenuItem } from "@/components/dialog/menuItem";
+import { getAccessibilityActionProps, getMoveItems, type MenuItem } from "@/components/dialog/menuItem";
 import { SwipeView } from "@/components/gesture/SwipeView";
 import { Icon } from "@/components/icon/Icon";
+import { useCardName } from "@/hooks/useCardName";
 import { useActions } from "@/hooks/useStores";
-import { StepRowContent, useCardName } from "./StepRowContent";
+import { StepRowContent } from "./StepRowContent";
 
 function RemoveBackground() {
     return (
@@ -30,27 +31,15 @@ export const StepRow = memo(function StepRow({ stepSetId, cardId, index, isLast,
     const { showMenu } = useDialogs();
     const label = t("steps.step", { number: index + 1, name: useCardName(cardId) });
 
-    const items: MenuItem[] = [];
-    if (index > 0) {
-        items.push({
-            label: t("common.moveUp"),
-            icon: "arrow-up",
-            onPress: () => moveStep(stepSetId, index, index - 1),
-        });
-    }
-    if (!isLast) {
-        items.push({
-            label: t("common.moveDown"),
-            icon: "arrow-down",
-            onPress: () => moveStep(stepSetId, index, index + 1),
-        });
-    }
-    items.push({
-        label: t("common.remove"),
-        icon: "trash-outline",
-        isDestructive: true,
-        onPress: () => removeStep(stepSetId, index),
-    });
+    const items: MenuItem[] = [
+        ...getMoveItems(t, index, isLast, (toIndex) => moveStep(stepSetId, index, toIndex)),
+        {
+            label: t("common.remove"),
+            icon: "trash-outline",
+            isDestructive: true,
+            onPress: () => removeStep(stepSetId, index),
+        },
+    ];
 
     return (
         <SwipeView

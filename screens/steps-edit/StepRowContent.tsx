@@ -2,17 +2,10 @@ import { View } from "react-native";
 import { CardThumbnail } from "@/components/card/CardThumbnail";
 import { DragHandle } from "@/components/drag/DragHandle";
 import { AppText } from "@/components/text/AppText";
-import { useCard, useSetting } from "@/hooks/useStores";
-import { getCardName } from "@/models/card";
+import { useCardName } from "@/hooks/useCardName";
 import { CARD_FONT_FAMILY } from "@/theme/fonts";
 
 const THUMBNAIL_SIZE = 48;
-
-export function useCardName(cardId: string): string {
-    const card = useCard(cardId);
-    const cardLanguage = useSetting("cardLanguage");
-    return card ? getCardName(card, cardLanguage) : "";
-}
 
 /** A step as the canvas and the drag overlay show it. It fills its parent. */
 export function StepRowContent({ cardId, index }: { cardId: string; index: number }) {

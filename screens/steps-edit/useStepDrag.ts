@@ -8,7 +8,7 @@ import {
     type Point,
     type Rect,
 } from "@/components/drag/geometry";
-import { createHandlePan, createHoldPan, createPullPan, SHORT_HOLD_DURATION_MS } from "@/components/drag/pans";
+import { createHandlePan, createLongPressPan, createPullPan, DRAG_LONG_PRESS_MS } from "@/components/drag/pans";
 import { useScrollControl } from "@/components/drag/scrollControl";
 import { useDrag } from "@/components/drag/useDrag";
 import { useActions } from "@/hooks/useStores";
@@ -29,9 +29,9 @@ export function useStepDrag(stepSet: StepSet, listedCardIds: string[], { canvasG
         items: stepSet.cardIds,
         pans: [
             createHandlePan(canvasGrid.rect, DRAG_HANDLE_WIDTH + canvasGrid.padding.x).withTestId("row-handle"),
-            createHoldPan(canvasGrid.rect, SHORT_HOLD_DURATION_MS).withTestId("row-hold"),
+            createLongPressPan(canvasGrid.rect, DRAG_LONG_PRESS_MS).withTestId("row-hold"),
             createPullPan(cardList.grid.rect, cardList.blockSize === null ? "x" : "y").withTestId("listed-card-pull"),
-            createHoldPan(cardList.grid.rect, SHORT_HOLD_DURATION_MS).withTestId("listed-card-hold"),
+            createLongPressPan(cardList.grid.rect, DRAG_LONG_PRESS_MS).withTestId("listed-card-hold"),
         ],
         findSource: (point) => {
             "worklet";

@@ -2,14 +2,12 @@ import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 import { Button } from "@/components/button/Button";
 import { AppText } from "@/components/text/AppText";
-import { useActions } from "@/hooks/useStores";
 import { DoneMark } from "./DoneMark";
 import { Rewards } from "./Rewards";
 import { useIsShortLayout } from "./useIsShortLayout";
 
-export function AllDone({ rewardCardIds }: { rewardCardIds: string[] }) {
+export function AllDone({ rewardCardIds, onRestart }: { rewardCardIds: string[]; onRestart: () => void }) {
     const { t } = useTranslation();
-    const { resetStepRun } = useActions();
     const isShort = useIsShortLayout();
     const hasRewards = rewardCardIds.length > 0;
     const isTitleCompact = hasRewards || isShort;
@@ -29,7 +27,7 @@ export function AllDone({ rewardCardIds }: { rewardCardIds: string[] }) {
             variant={hasRewards ? "tinted" : "filled"}
             size="large"
             className="min-w-40 self-center"
-            onPress={resetStepRun}
+            onPress={onRestart}
         />
     );
 

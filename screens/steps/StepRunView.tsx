@@ -1,6 +1,8 @@
 import { useFocusEffect } from "@react-navigation/native";
 import { useCallback, useEffect } from "react";
 import { View } from "react-native";
+import { TouchBlocker } from "@/components/gesture/TouchBlocker";
+import { useCooldown } from "@/hooks/useCooldown";
 import { useDatabase, useSetting, useStepRun, useStores } from "@/hooks/useStores";
 import { findCard } from "@/models/database";
 import { isRunComplete } from "@/models/stepRun";
@@ -22,6 +24,7 @@ export function StepRunView({ stepSet: { cardIds, rewardCardIds } }: { stepSet: 
     const { services, actions } = useStores();
     const Layout = LAYOUTS[useSetting("stepsLayout")];
     const isShort = useIsShortLayout();
+    const { isInCooldown, startCooldown } = useCooldown();
     const isStarted = useStepRun((state) => state.isStarted);
     const isComplete = useStepRun(({ run }) => isRunComplete(run, cardIds.length));
     const hasTimer = useDatabase((database) => cardIds.some((cardId) => findCard(database, cardId)?.timerSeconds));
@@ -37,6 +40,11 @@ export function StepRunView({ stepSet: { cardIds, rewardCardIds } }: { stepSet: 
         if (isStarted && !isComplete) return services.keepAwake.acquireWakeLock();
     }, [isStarted, isComplete, services]);
 
+    function restartRun(): void {
+        actions.resetStepRun();
+        startCooldown();
+    }
+
     const progressLine = <ProgressLine stepCount={cardIds.length} />;
 
     return (
@@ -44,7 +52,7 @@ export function StepRunView({ stepSet: { cardIds, rewardCardIds } }: { stepSet: 
             <View className="flex-1 overflow-hidden">
                 {!isShort && progressLine}
                 {isComplete ? (
-                    <AllDone rewardCardIds={rewardCardIds} />
+                    <AllDone rewardCardIds={rewardCardIds} onRestart={restartRun} />
                 ) : (
                     <Layout cardIds={cardIds} showsTimer={hasTimer && !isShort} />
                 )}
@@ -61,6 +69,7 @@ export function StepRunView({ stepSet: { cardIds, rewardCardIds } }: { stepSet: 
                 <RunControls isComplete={isComplete} />
                 <SavedStepsBar />
             </View>
+            {isInCooldown && <TouchBlocker />}
         </View>
     );
 }

@@ -1,16 +1,14 @@
-import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Button } from "@/components/button/Button";
 import { Screen } from "@/components/layout/Screen";
-import { useSinglePress } from "@/hooks/useSinglePress";
+import { useCloseScreen } from "@/hooks/useCloseScreen";
 import { TalkBoard } from "./TalkBoard";
 
 /** The Talk grid over Steps. The run continues underneath. */
 export function SayScreen() {
     const { t } = useTranslation();
-    const navigation = useNavigation();
-    const closeScreen = useSinglePress(() => navigation.goBack());
+    const closeScreen = useCloseScreen();
 
     return (
         <Screen background="surface" insetEdges={["top", "bottom"]}>

@@ -1,3 +1,4 @@
+import { useFocusEffect } from "@react-navigation/native";
 import { useCallback } from "react";
 import { CardGrid } from "@/components/card/CardGrid";
 import { CardPager, getPageIndex } from "@/components/card/CardPager";
@@ -11,12 +12,19 @@ import type { Page } from "@/models/page";
 
 /** `boardKey` distinguishes the Talk tab from the board that Say opens, since both can be mounted. */
 export function TalkBoard({ boardKey }: { boardKey: string }) {
-    const { playCard, openTalkPage } = useActions();
+    const { playCard, openTalkPage, setLastViewedPage } = useActions();
     const pages = useDatabase((database) => database.pages);
     const cardsPerRow = useCardsPerRow();
     const selectedIndex = getPageIndex(pages, useSetting("talkPageId"));
+    const selectedPageId = pages[selectedIndex]?.id;
 
-    const speakCard = useCallback(
+    useFocusEffect(
+        useCallback(() => {
+            if (selectedPageId) setLastViewedPage(selectedPageId);
+        }, [selectedPageId, setLastViewedPage]),
+    );
+
+    const playCardTile = useCallback(
         (card: Card, tileKey: string) => playCard(card, tileKey, { playsMovie: true }),
         [playCard],
     );
@@ -29,8 +37,8 @@ export function TalkBoard({ boardKey }: { boardKey: string }) {
                 cardIds={cardIds}
                 width={width}
                 columnCount={cardsPerRow}
-                isOffScreen={id !== pages[selectedIndex]?.id}
-                onCardPress={speakCard}
+                isOffScreen={id !== selectedPageId}
+                onCardPress={playCardTile}
             />
         );
     }

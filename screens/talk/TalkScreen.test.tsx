@@ -144,3 +144,9 @@ describe("pages", () => {
         expect(screen.getByText("No cards on this page")).toBeOnTheScreen();
     });
 });
+
+it("makes its remembered page the page of a new card", async () => {
+    await openTalk({ talkPageId: "School" });
+    await openTab("Create a card");
+    expect(screen.getByRole("checkbox", { name: "School" })).toBeChecked();
+});

@@ -1,4 +1,5 @@
 import { fireEvent, screen, within } from "@testing-library/react-native";
+import { ja } from "@/locales/ja";
 import { HELP_URL } from "@/test/fakes/fakeServices";
 import { buildCards, buildDatabase, buildStepSet, getIds } from "@/test/helpers/builders";
 import { openTab, pressButton } from "@/test/helpers/interactions";
@@ -100,4 +101,14 @@ describe("Help while Settings is locked", () => {
         await openTab("Settings");
         expect(screen.getByText("Try again in 1:00")).toBeOnTheScreen();
     });
+});
+
+it.each([
+    ["https://example.com/help/index.html", "https://example.com/help/ja.html"],
+    ["https://example.com/help/", "https://example.com/help/ja.html"],
+    ["https://example.com/help", "https://example.com/help"],
+])("in Japanese, Help with helpUrl %s opens %s", async (helpUrl, expectedUrl) => {
+    const services = await renderApp({ services: createFakeServices({ helpUrl, getDeviceLanguage: () => "ja" }) });
+    await pressButton(ja.top.help);
+    expect(services.linking.openUrl).toHaveBeenCalledWith(expectedUrl);
 });

@@ -2,12 +2,18 @@ import { useNavigation } from "@react-navigation/native";
 import { useSinglePress } from "@/hooks/useSinglePress";
 import { useStores } from "@/hooks/useStores";
 import { UserError } from "@/models/userError";
+import type { Services } from "@/services/types";
 import { isSettingsLocked } from "@/stores/applyChange";
 import type { Stores } from "@/stores/createStores";
 
+/** `helpUrl` is the English page. The Japanese page is in the same directory. */
+function getLocalizedHelpUrl({ helpUrl, getDeviceLanguage }: Services): string {
+    return getDeviceLanguage() === "ja" ? helpUrl.replace(/\/(index\.html)?$/, "/ja.html") : helpUrl;
+}
+
 export async function openHelpPage({ services, reportError }: Stores): Promise<void> {
     try {
-        await services.linking.openUrl(services.helpUrl);
+        await services.linking.openUrl(getLocalizedHelpUrl(services));
     } catch (cause) {
         reportError(new UserError("helpOffline", { cause }));
     }

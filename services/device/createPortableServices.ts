@@ -10,7 +10,7 @@ import { createVoicePlayer } from "./voicePlayer";
 /** Creates the services whose libraries behave the same on every Expo platform. */
 export function createPortableServices() {
     return {
-        deviceLanguage: getDeviceLanguage(),
+        getDeviceLanguage,
         helpUrl: process.env.EXPO_PUBLIC_HELP_URL ?? "",
         keyValueStore: AsyncStorage,
         voicePlayer: createVoicePlayer(),

@@ -23,7 +23,7 @@ function FakeMoviePlayer(props) {
 /** Every device call is a `jest.fn`, so a test can assert on it or replace its result. */
 export function createFakeServices({ fileStore = createFakeFileStore(), ...overrides } = {}) {
     return {
-        deviceLanguage: "en",
+        getDeviceLanguage: () => "en",
         helpUrl: HELP_URL,
         fileStore,
         keyValueStore: createFakeKeyValueStore(),

@@ -23,7 +23,7 @@ function storeDocument(services, key, data) {
 export async function renderApp({ database, settings, services = createFakeServices(), windowSize = PHONE_SIZE } = {}) {
     if (database) storeDocument(services, "database", database);
     if (database || settings)
-        storeDocument(services, "settings", { ...createDefaultSettings(services.deviceLanguage), ...settings });
+        storeDocument(services, "settings", { ...createDefaultSettings(services.getDeviceLanguage()), ...settings });
 
     setWindowSize(windowSize);
     render(<App services={services} />);

@@ -3,7 +3,7 @@ import { createI18n } from "@/locales/createI18n";
 import type { Language } from "@/models/language";
 import { getStarterCard } from "@/models/stepSetTemplate";
 import { getButton, tapButton } from "../controls";
-import { tap } from "../touch";
+import { tapTarget } from "../touch";
 
 type TabName = "top" | "talk" | "gallery" | "create" | "settings";
 
@@ -20,9 +20,10 @@ export function createAppDriver(page: Page, language: Language) {
         tapButton: (label: string | RegExp) => tapButton(page, label),
 
         /** Taps the first button whose label contains `text`, such as a row whose label also holds its value. */
-        tapButtonContaining: (text: string) => tap(page, page.getByRole("button", { name: text }).first()),
+        tapButtonContaining: (text: string) => tapTarget(page, page.getByRole("button", { name: text }).first()),
 
-        tapTab: (tabName: TabName) => tap(page, page.getByLabel(t(`common.tabs.${tabName}`), { exact: true }).last()),
+        tapTab: (tabName: TabName) =>
+            tapTarget(page, page.getByLabel(t(`common.tabs.${tabName}`), { exact: true }).last()),
 
         /** Waits until `text` is visible, as the content or as the label of an element. */
         async waitForText(text: string) {

@@ -1,4 +1,4 @@
-import { doubleTap, tap } from "../touch";
+import { doubleTap, tapTarget } from "../touch";
 import type { AppDriver } from "./appDriver";
 import { openGallery } from "./galleryStates";
 import type { ScreenStates } from "./types";
@@ -22,7 +22,7 @@ async function fillTextCard(app: AppDriver) {
     await app.tapButton(t("cardEditor.sources.text"));
     await page.getByRole("textbox", { name: t("common.name"), exact: true }).fill(CARD_TEXT[language]);
     await page.getByRole("textbox", { name: t("cardEditor.cardText") }).fill(CARD_TEXT[language]);
-    await tap(page, page.getByRole("radio", { name: t("cardEditor.colors.yellow") }));
+    await tapTarget(page, page.getByRole("radio", { name: t("cardEditor.colors.yellow") }));
     await page.getByRole("radio", { name: t("cardEditor.colors.yellow"), checked: true }).waitFor();
 }
 

@@ -1,5 +1,5 @@
 import { LOCKED_SETTINGS } from "@/test/helpers/passcode";
-import { tap } from "../touch";
+import { tapTarget } from "../touch";
 import type { AppDriver } from "./appDriver";
 import type { ScreenStates } from "./types";
 
@@ -51,7 +51,7 @@ export const SETTINGS_STATES: ScreenStates = {
     "set-passcode": {
         async open(app) {
             await app.tapTab("settings");
-            await tap(app.page, app.page.getByRole("switch", { name: app.t("settings.settingsLock") }));
+            await tapTarget(app.page, app.page.getByRole("switch", { name: app.t("settings.settingsLock") }));
             await app.waitForText(app.t("passcode.chooseTitle"));
         },
     },

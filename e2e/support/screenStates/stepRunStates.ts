@@ -1,4 +1,4 @@
-import { swipe } from "../touch";
+import { swipeTarget } from "../touch";
 import type { AppDriver } from "./appDriver";
 import { openSteps } from "./topStates";
 import type { ScreenStates } from "./types";
@@ -14,7 +14,7 @@ async function completeSteps(app: AppDriver, doneCount: number) {
         .last();
     await openSteps(app);
     for (let index = 0; index < doneCount; index++) {
-        await swipe(page, focusedStep, { dx: 150 });
+        await swipeTarget(page, focusedStep, { dx: 150 });
         await page.locator(`[role=progressbar][aria-valuenow="${index + 1}"]`).waitFor();
     }
 }

@@ -1,4 +1,4 @@
-import { swipe } from "../touch";
+import { swipeTarget } from "../touch";
 import type { AppDriver } from "./appDriver";
 import { openSteps } from "./topStates";
 import type { ScreenStates } from "./types";
@@ -6,7 +6,7 @@ import type { ScreenStates } from "./types";
 export async function openEditMode(app: AppDriver) {
     await openSteps(app);
     await app.tapButton(app.t("steps.edit"));
-    await app.waitForText(app.t("stepsEdit.coverAndRewards"));
+    await app.waitForText(app.t("savedSteps.options.title"));
 }
 
 export async function openSavedSteps(app: AppDriver) {
@@ -23,7 +23,7 @@ async function openStepSetMenu(app: AppDriver) {
 
 async function openStepSetOptions(app: AppDriver) {
     await openEditMode(app);
-    await app.tapButton(app.t("stepsEdit.coverAndRewards"));
+    await app.tapButton(app.t("savedSteps.options.title"));
     await app.waitForText(app.t("savedSteps.options.coverHint"));
 }
 
@@ -64,7 +64,7 @@ export const STEP_SET_STATES: ScreenStates = {
     "saved-steps-swiped": {
         async open(app) {
             await openSavedSteps(app);
-            await swipe(app.page, app.page.getByText(app.t("common.cardCount", { count: 7 })), { dx: -190 });
+            await swipeTarget(app.page, app.page.getByText(app.t("common.cardCount", { count: 7 })), { dx: -190 });
             await app.getButton(app.t("common.rename")).waitFor();
         },
     },
