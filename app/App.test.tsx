@@ -8,7 +8,6 @@ import { openTab, pressButton } from "@/test/helpers/interactions";
 import { renderApp } from "@/test/helpers/renderApp";
 
 jest.mock("expo-splash-screen", () => ({ preventAutoHideAsync: jest.fn(), hide: jest.fn() }));
-jest.mock("@/services/logger");
 
 const database = buildDatabase({ cards: [buildCard("Grandma")] });
 

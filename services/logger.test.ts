@@ -1,8 +1,6 @@
+import { getLoggedMessages } from "@/test/helpers/logs";
 import { logFailure, logRejection } from "./logger";
 
-const getLoggedLines = () => console.log.mock.calls.map(([line]) => line.trim().replace(/^.*? : /, ""));
-
-beforeEach(() => jest.spyOn(console, "log").mockImplementation(() => {}));
 afterEach(() => jest.restoreAllMocks());
 
 it.each([
@@ -15,11 +13,11 @@ it.each([
 
     logFailure("saveCard", error);
 
-    expect(getLoggedLines()).toEqual([expected]);
+    expect(getLoggedMessages()).toEqual([expected]);
 });
 
 it("logRejection logs the rejection instead of rejecting", async () => {
     await logRejection("deleteFile", Promise.reject(new Error("busy")));
 
-    expect(getLoggedLines()).toEqual(["deleteFile failed: Error: busy"]);
+    expect(getLoggedMessages()).toEqual(["deleteFile failed: Error: busy"]);
 });

@@ -1,18 +1,16 @@
 import { waitFor } from "@testing-library/react-native";
 import { impactAsync } from "expo-haptics";
-import { logFailure } from "../logger";
+import { getLoggedMessages } from "@/test/helpers/logs";
 import { haptics } from "./haptics";
 
 jest.mock("expo-haptics");
-jest.mock("../logger");
 
 describe("playLightImpact", () => {
     it("logs a native rejection instead of leaving it unhandled", async () => {
-        const error = new Error("No vibrator");
-        impactAsync.mockRejectedValue(error);
+        impactAsync.mockRejectedValue(new Error("No vibrator"));
 
         haptics.playLightImpact();
 
-        await waitFor(() => expect(logFailure).toHaveBeenCalledWith("impactAsync", error));
+        await waitFor(() => expect(getLoggedMessages()).toEqual(["impactAsync failed: Error: No vibrator"]));
     });
 });

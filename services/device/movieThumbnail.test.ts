@@ -5,7 +5,6 @@ import { encodeImage } from "./resizeImage";
 
 jest.mock("expo-video", () => ({ createVideoPlayer: jest.fn() }));
 jest.mock("./resizeImage", () => ({ encodeImage: jest.fn() }));
-jest.mock("../logger");
 
 let player;
 let frame;

@@ -3,7 +3,6 @@ import { createAudioPlayer, setAudioModeAsync } from "expo-audio";
 import { createVoicePlayer } from "./voicePlayer";
 
 jest.mock("expo-audio", () => ({ createAudioPlayer: jest.fn(), setAudioModeAsync: jest.fn() }));
-jest.mock("../logger");
 
 const createListeners = () => ({ onFinish: jest.fn(), onError: jest.fn() });
 

@@ -14,7 +14,6 @@ jest.mock("expo-audio", () => ({
     setAudioModeAsync: jest.fn(),
 }));
 jest.mock("expo-file-system", () => ({ File: jest.fn() }));
-jest.mock("../logger");
 
 const RECORDING_URI = "file:///cache/recording.m4a";
 const RECORDING_FAILED = { code: "recordingFailed" };

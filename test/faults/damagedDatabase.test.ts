@@ -1,5 +1,6 @@
 import { STARTER_CARDS } from "@/constants/starterCards";
 import { buildDatabase, buildVoicedCard } from "@/test/helpers/builders";
+import { getLoggedMessages } from "@/test/helpers/logs";
 import { DAMAGES, damageEveryCopy, damageStoredValue } from "./damage";
 import { combineFaults, rejectEvery, rejectOnce } from "./faultInjector";
 import { saveTextCard } from "./drafts";
@@ -193,7 +194,7 @@ it("logs no card name when a copy cannot be parsed", async () => {
 
     await launchApp(device);
 
-    expect(console.log.mock.calls).toEqual([[expect.stringMatching(/parseCopy\(database\) failed: SyntaxError\s*$/)]]);
+    expect(getLoggedMessages()).toEqual(["parseCopy(database) failed: SyntaxError"]);
 });
 
 describe.each(["database", "settings"])("the %s document", (name) => {

@@ -6,16 +6,8 @@ import { createFakeServices } from "@/test/fakes/fakeServices";
 import { buildDatabase, buildStepSet, buildVoicedCard } from "@/test/helpers/builders";
 import { createFaultInjector } from "./faultInjector";
 
-beforeEach(() => {
-    jest.useFakeTimers({ now: new Date("2027-02-01T00:00:00Z") });
-    // The logger prints every injected failure.
-    jest.spyOn(console, "log").mockImplementation(() => {});
-});
-
-afterEach(() => {
-    jest.clearAllTimers();
-    console.log.mockRestore();
-});
+beforeEach(() => jest.useFakeTimers({ now: new Date("2027-02-01T00:00:00Z") }));
+afterEach(() => jest.clearAllTimers());
 
 /** The voiced photo cards "Soap" and "Towel" on the page "My cards", and the step set "Wash". */
 export function buildFamilyDatabase() {

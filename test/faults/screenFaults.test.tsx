@@ -11,8 +11,6 @@ import { chooseStepSetAction, openSaveView } from "@/test/helpers/savedSteps";
 import { enterPasscode, openSettings } from "@/test/helpers/settings";
 import { buildStepsDatabase, openSteps } from "@/test/helpers/steps";
 
-jest.mock("@/services/logger");
-
 async function addPage(name) {
     await pressButton("Page menu");
     await pressButton("Add page");

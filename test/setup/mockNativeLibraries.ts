@@ -3,6 +3,9 @@ import { Dimensions, View } from "react-native";
 jest.mock("react-native-worklets", () => require("react-native-worklets/src/mock"));
 jest.mock("react-native-safe-area-context", () => require("react-native-safe-area-context/jest/mock").default);
 
+// The app logs every failure that a test injects. `getLoggedMessages` returns what this transport receives.
+jest.mock("react-native-logs", () => ({ ...jest.requireActual("react-native-logs"), consoleTransport: jest.fn() }));
+
 // Jest has no layout engine. Every view and list measures as the window, and every list row as 150 points high.
 jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
     function measureWindow() {
