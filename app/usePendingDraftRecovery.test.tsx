@@ -6,6 +6,7 @@ import { openNewCard, openStoredCard, pickFromAlbum, recordVoice, saveCard } fro
 import { pressButton, typeText } from "@/test/helpers/interactions";
 import { createPickedMovie, createPickedPhoto, deferNextCall, getDraftFileContents } from "@/test/helpers/pickedMedia";
 import { readStoredData, relaunchApp, renderApp } from "@/test/helpers/renderApp";
+import { openEditMode } from "@/test/helpers/stepsEdit";
 import { openStepsFromPhotos, pickPhotos } from "@/test/helpers/stepsFromPhotos";
 
 /** Opens the camera, ends the app before the camera returns, and relaunches with the photo as the pending result. */
@@ -61,9 +62,7 @@ describe("the card editor", () => {
     });
 
     it("returns to the canvas with a card that was started there", async () => {
-        const services = await renderApp({ database: buildDatabase({ stepSets: [buildStepSet("Morning")] }) });
-        await pressButton(/^Steps/);
-        await pressButton("Edit steps");
+        const services = await openEditMode({ database: buildDatabase({ stepSets: [buildStepSet("Morning")] }) });
         await pressButton("New card");
         await typeText("Name", "Apple");
         await relaunchDuringCapture(services);

@@ -2,7 +2,7 @@ import { createI18n } from "./createI18n";
 import { en } from "./en";
 import { ja } from "./ja";
 
-const HOSTILE_NAME = `🧼 "e\u0301" {{name}} {{count}} {{position}} $t(common.ok) $& <b>`;
+const NAME_WITH_TEMPLATE_SYNTAX = `🧼 "e\u0301" {{name}} {{count}} {{position}} $t(common.ok) $& <b>`;
 
 function listStrings(resources, prefix = "") {
     return Object.entries(resources).flatMap(([key, value]) =>
@@ -37,7 +37,7 @@ describe.each([
     const stringsWithName = listStrings(resources).filter(([, text]) => text.includes("{{name}}"));
 
     it.each(stringsWithName)("%s shows a name exactly as typed", (key, text) => {
-        const name = `${HOSTILE_NAME} ${text}`;
+        const name = `${NAME_WITH_TEMPLATE_SYNTAX} ${text}`;
         const otherValues = Object.fromEntries(
             getPlaceholderNames(text).map((placeholderName) => [placeholderName, 2]),
         );

@@ -1,6 +1,6 @@
 import { createFakeServices } from "@/test/fakes/fakeServices";
-import { pickMedia } from "@/test/faults/drafts";
 import { createFaultInjector, failAtIndex } from "@/test/faults/faultInjector";
+import { createPickedMedia } from "@/test/helpers/pickedMedia";
 import { getExtension } from "./files";
 import { createMediaImporter } from "./mediaImport";
 
@@ -14,7 +14,7 @@ beforeEach(() => {
 
 function importMedia(fields, selectFault = undefined) {
     const { services } = createFaultInjector(device, selectFault);
-    return createMediaImporter(services).importVisual(pickMedia(device, fields));
+    return createMediaImporter(services).importVisual(createPickedMedia(device, fields));
 }
 
 const readVisual = ({ visualPath, thumbnailPath }) =>
@@ -61,7 +61,7 @@ describe("a photo", () => {
     it("is decoded only after the previous photo", async () => {
         const { importVisual } = createMediaImporter(device);
 
-        await Promise.all([importVisual(pickMedia(device)), importVisual(pickMedia(device))]);
+        await Promise.all([importVisual(createPickedMedia(device)), importVisual(createPickedMedia(device))]);
 
         expect(device.imageProcessor.resizeImage.mock.calls.map(([, sizePx]) => sizePx)).toEqual([
             1600, 480, 1600, 480,

@@ -1,7 +1,7 @@
 import { blockWrites } from "@/test/faults/faultInjector";
 import { createDevice, launchApp, relaunchApp, waitForSave, waitUntilIdle } from "@/test/faults/harness";
 import { listPaths, takeOperationsNamed } from "@/test/faults/queries";
-import { LOCKED_SETTINGS } from "@/test/helpers/passcode";
+import { LOCKED_SETTINGS, PASSCODE, WRONG_PASSCODE } from "@/test/helpers/passcode";
 import { SNAPSHOT_DELAY_MS } from "./autosave";
 
 async function launchIdleApp() {
@@ -12,7 +12,7 @@ async function launchIdleApp() {
 }
 
 /** Renames the step set to "Name 1", "Name 2" and so on. */
-async function renameRepeatedly(app, editCount, intervalMs) {
+async function repeatRename(app, editCount, intervalMs) {
     for (let editNumber = 1; editNumber <= editCount; editNumber++) {
         app.actions.renameStepSet("Wash", `Name ${editNumber}`);
         await jest.advanceTimersByTimeAsync(intervalMs);
@@ -22,7 +22,7 @@ async function renameRepeatedly(app, editCount, intervalMs) {
 it("does no storage work in the frame of an edit", async () => {
     const app = await launchIdleApp();
 
-    await renameRepeatedly(app, 1, 16);
+    await repeatRename(app, 1, 16);
 
     expect(app.takeOperations()).toEqual([]);
 });
@@ -53,7 +53,7 @@ describe("50 edits during a pending write", () => {
         await waitForSave();
         app.takeOperations();
 
-        await renameRepeatedly(app, 50, 100);
+        await repeatRename(app, 50, 100);
         unblockWrites();
         await waitUntilIdle();
         return app;
@@ -73,7 +73,7 @@ describe("50 edits during a pending write", () => {
 it("writes one snapshot after a series of edits", async () => {
     const app = await launchIdleApp();
 
-    await renameRepeatedly(app, 5, SNAPSHOT_DELAY_MS / 2);
+    await repeatRename(app, 5, SNAPSHOT_DELAY_MS / 2);
     await waitUntilIdle();
 
     expect(takeOperationsNamed(app, "writeText")).toHaveLength(1);
@@ -82,7 +82,7 @@ it("writes one snapshot after a series of edits", async () => {
 it("keeps the two newest snapshots of each document", async () => {
     const app = await launchIdleApp();
 
-    await renameRepeatedly(app, 3, SNAPSHOT_DELAY_MS * 2);
+    await repeatRename(app, 3, SNAPSHOT_DELAY_MS * 2);
 
     const fileNames = ["database-4", "database-5", "settings-1", "settings-2"];
     expect(listPaths(app.device, "snapshots")).toEqual(fileNames.map((fileName) => `snapshots/${fileName}.json`));
@@ -106,7 +106,7 @@ describe("an app that ends before any timer fires", () => {
     it("keeps a new passcode", async () => {
         const app = await launchIdleApp();
 
-        await app.actions.enableSettingsLock("1234");
+        await app.actions.enableSettingsLock(PASSCODE);
 
         expect((await relaunchWithoutTimers(app)).getSettings().settingsLock).toBe(true);
     });
@@ -114,7 +114,7 @@ describe("an app that ends before any timer fires", () => {
     it("keeps a lockout", async () => {
         const app = await launchApp(createDevice({ settings: { ...LOCKED_SETTINGS, failedAttempts: 4 } }));
 
-        await app.actions.unlockSettings("1111");
+        await app.actions.unlockSettings(WRONG_PASSCODE);
 
         expect((await relaunchWithoutTimers(app)).getSettings().lockoutUntil).not.toBeNull();
     });

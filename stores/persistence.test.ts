@@ -1,18 +1,17 @@
-import { STARTER_CARDS } from "@/constants/starterCards";
 import { createDefaultSettings } from "@/models/settings";
 import { SCHEMA_VERSION } from "@/storage/migrations";
 import { createFakeServices } from "@/test/fakes/fakeServices";
 import { rejectEvery } from "@/test/faults/faultInjector";
 import { buildDraft, importPhoto, importVoice } from "@/test/faults/drafts";
 import { createDevice, launchApp, waitForSave, waitUntilIdle } from "@/test/faults/harness";
-import { getCardNames, listPaths, takeOperationsNamed } from "@/test/faults/queries";
+import { getCardNames, listPaths, STARTER_NAMES, takeOperationsNamed } from "@/test/faults/queries";
 import { buildCard, buildCards, buildDatabase } from "@/test/helpers/builders";
 
 describe("a first run", () => {
     it("shows the seed without an issue", async () => {
         const app = await launchApp(createFakeServices());
 
-        expect([getCardNames(app), app.getIssues()]).toEqual([STARTER_CARDS.map((card) => card.en), []]);
+        expect([getCardNames(app), app.getIssues()]).toEqual([STARTER_NAMES, []]);
     });
 
     it("has the default settings in the device's language", async () => {

@@ -1,5 +1,5 @@
 import { createFakeServices } from "@/test/fakes/fakeServices";
-import { LOCKED_SETTINGS, PASSCODE } from "@/test/helpers/passcode";
+import { LOCKED_SETTINGS, PASSCODE, WRONG_PASSCODE } from "@/test/helpers/passcode";
 import { isSettingsLocked } from "./applyChange";
 import { createStores } from "./createStores";
 
@@ -50,14 +50,14 @@ describe("unlockSettings", () => {
 
     it("refuses the correct passcode during a lockout", async () => {
         const { actions } = createStoresWithSettings({ ...LOCKED_SETTINGS, failedAttempts: 4 });
-        await actions.unlockSettings("1111");
+        await actions.unlockSettings(WRONG_PASSCODE);
         expect(await actions.unlockSettings(PASSCODE)).toBe(false);
     });
 
     it("does not count an entry made during a lockout", async () => {
         const { actions, settingsStore } = createStoresWithSettings({ ...LOCKED_SETTINGS, failedAttempts: 4 });
-        await actions.unlockSettings("1111");
-        await actions.unlockSettings("1111");
+        await actions.unlockSettings(WRONG_PASSCODE);
+        await actions.unlockSettings(WRONG_PASSCODE);
         expect(settingsStore.getState().failedAttempts).toBe(5);
     });
 });

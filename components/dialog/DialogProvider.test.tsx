@@ -1,10 +1,10 @@
-import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { render, screen } from "@testing-library/react-native";
 import { I18nextProvider } from "react-i18next";
 import { AccessibilityInfo } from "react-native";
 import { Button } from "@/components/button/Button";
 import { createI18n } from "@/locales/createI18n";
 import { pressHardwareBack } from "@/test/helpers/deviceEvents";
-import { pressButton, typeText } from "@/test/helpers/interactions";
+import { doubleTapButton, pressButton, typeText } from "@/test/helpers/interactions";
 import { advanceTime } from "@/test/helpers/renderApp";
 import { DialogProvider, useDialogs } from "./DialogProvider";
 
@@ -47,11 +47,7 @@ describe("confirmation", () => {
 
     it("confirms once when the button is pressed twice before a render", async () => {
         const onConfirm = await openConfirmation();
-        const button = screen.getByRole("button", { name: "Delete" });
-        act(() => {
-            fireEvent.press(button);
-            fireEvent.press(button);
-        });
+        await doubleTapButton("Delete");
         expect(onConfirm).toHaveBeenCalledTimes(1);
     });
 

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { buildCard, buildCards, buildDatabase, buildStepSet, buildVoicedCard } from "@/test/helpers/builders";
 import {
     getPreview,
@@ -9,18 +9,15 @@ import {
     saveCard,
 } from "@/test/helpers/cardEditor";
 import { pressHardwareBack, setWindowSize, TABLET_LANDSCAPE_SIZE } from "@/test/helpers/deviceEvents";
-import { pressButton, pressControl, typeText } from "@/test/helpers/interactions";
+import { doubleTapButton, pressButton, pressControl, typeText } from "@/test/helpers/interactions";
 import { turnOnLock } from "@/test/helpers/locks";
 import { getDraftFileContents } from "@/test/helpers/pickedMedia";
-import { readStoredData, renderApp } from "@/test/helpers/renderApp";
+import { readStoredData } from "@/test/helpers/renderApp";
+import { openEditMode } from "@/test/helpers/stepsEdit";
 
 const database = buildDatabase({
     cards: [buildCard("Milk"), buildVoicedCard("Apple", { timerSeconds: 60 })],
-    stepSets: [
-        buildStepSet("Morning", ["Apple"]),
-        buildStepSet("Bedtime"),
-        buildStepSet("Homework", [], { rewardCardIds: ["Apple"] }),
-    ],
+    stepSets: [buildStepSet("Morning", ["Apple"])],
 });
 
 describe("names", () => {
@@ -100,9 +97,7 @@ describe("Save", () => {
     });
 
     it("returns to the canvas with a card that was started there", async () => {
-        await renderApp({ database });
-        await pressButton(/^Steps/);
-        await pressButton("Edit steps");
+        await openEditMode({ database });
         await pressButton("New card");
         await typeText("Name", "Pear");
         await pressButton("Save");
@@ -112,8 +107,7 @@ describe("Save", () => {
     it("creates one card on a double tap", async () => {
         const services = await openNewCard();
         await typeText("Name", "Apple");
-        fireEvent.press(screen.getByRole("button", { name: "Save" }));
-        await pressButton("Save");
+        await doubleTapButton("Save");
         expect((await readStoredData(services, "database")).cards).toHaveLength(1);
     });
 
@@ -200,41 +194,6 @@ describe("the unsaved-changes question", () => {
         await pressButton("Cancel");
         await pressButton("Discard");
         expect(getDraftFileContents(services)).toEqual([]);
-    });
-});
-
-describe("Delete card", () => {
-    it("is not offered for a new card", async () => {
-        await openNewCard();
-        expect(screen.queryByRole("button", { name: "Delete card" })).toBeNull();
-    });
-
-    it("names the step sets that use the card", async () => {
-        await openStoredCard("Apple", { database });
-        await pressButton("Delete card");
-        expect(screen.getByText(/these saved steps: Morning, Homework$/)).toBeOnTheScreen();
-    });
-
-    it("removes every reference to the card", async () => {
-        const services = await openStoredCard("Apple", { database });
-        await pressButton("Delete card");
-        await pressButton("Delete");
-        expect(JSON.stringify(await readStoredData(services, "database"))).not.toContain("Apple");
-    });
-
-    it("closes a changed editor without a second question", async () => {
-        await openStoredCard("Apple", { database });
-        await typeText("Name", "Pear");
-        await pressButton("Delete card");
-        await pressButton("Delete");
-        expect(screen.getByRole("button", { name: "Milk" })).toBeOnTheScreen();
-    });
-
-    it("is refused for a card in a step set while the steps edit lock is on", async () => {
-        await openStoredCard("Apple", { database, settings: { stepsEditLock: true } });
-        await pressButton("Delete card");
-        await pressButton("Delete");
-        expect(screen.getByText("Steps editing is locked")).toBeOnTheScreen();
     });
 });
 

@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
-import { getPreview, openNewCard, PRESS_INTERVAL_MS, saveCard } from "@/test/helpers/cardEditor";
+import { getPreview, openNewCard, saveCard } from "@/test/helpers/cardEditor";
 import { pressHardwareBack } from "@/test/helpers/deviceEvents";
-import { pressButton, pressControl, typeText } from "@/test/helpers/interactions";
+import { pressButton, pressControl, REPEAT_PRESS_INTERVAL_MS, typeText } from "@/test/helpers/interactions";
 import { advanceTime } from "@/test/helpers/renderApp";
 import { ANIMATION_DURATION_MS } from "@/theme/metrics";
 
@@ -15,7 +15,7 @@ async function selectImage(name) {
     await pressButton("Pictures");
     await typeText("Search pictures", name);
     await pressButton(name);
-    await advanceTime(PRESS_INTERVAL_MS);
+    await advanceTime(REPEAT_PRESS_INTERVAL_MS);
 }
 
 describe("browsing", () => {

@@ -5,15 +5,14 @@ import { recordVoice } from "@/test/helpers/cardEditor";
 import { pressHardwareBack, setAppState } from "@/test/helpers/deviceEvents";
 import { pressButton } from "@/test/helpers/interactions";
 import { turnOnLock } from "@/test/helpers/locks";
-import { advanceTime, getPlayedPaths, readStoredData, renderApp } from "@/test/helpers/renderApp";
+import { advanceTime, getPlayedPaths, readStoredData } from "@/test/helpers/renderApp";
+import { openEditMode } from "@/test/helpers/stepsEdit";
 
 const cards = [buildCard("Wet"), buildVoicedCard("Soap"), buildCard("Rub"), buildCard("Dry")];
 
 async function openRecordVoices({ cardIds = ["Wet", "Soap", "Rub", "Wet", "Dry"], settings } = {}) {
     const database = buildDatabase({ cards, stepSets: [buildStepSet("Wash hands", cardIds)] });
-    const services = await renderApp({ database, settings });
-    await pressButton(/^Steps/);
-    await pressButton("Edit steps");
+    const services = await openEditMode({ database, settings });
     await pressButton("Record voices");
     return services;
 }
@@ -95,7 +94,7 @@ describe("a recording", () => {
 });
 
 describe("the previous recording", () => {
-    async function recordAgain() {
+    async function replaceRecording() {
         await pressButton("Record again");
         await advanceTime(2000);
         await pressButton("Stop");
@@ -117,7 +116,7 @@ describe("the previous recording", () => {
         const services = await openRecordVoices();
         await recordVoice();
         const firstPath = await readVoicePath(services, "Wet");
-        await recordAgain();
+        await replaceRecording();
         expect(await readVoicePath(services, "Wet")).not.toBe(firstPath);
     });
 
@@ -125,7 +124,7 @@ describe("the previous recording", () => {
         await openRecordVoices();
         await recordVoice();
         await pressButton("Skip");
-        await recordAgain();
+        await replaceRecording();
         expect(screen.getByRole("heading", { name: "Dry" })).toBeOnTheScreen();
     });
 });

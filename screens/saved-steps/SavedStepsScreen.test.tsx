@@ -1,7 +1,7 @@
-import { act, fireEvent, screen, within } from "@testing-library/react-native";
+import { screen, within } from "@testing-library/react-native";
 import { MAX_STEP_SET_COUNT } from "@/constants/limits";
 import { buildCard, buildDatabase, buildStepSet } from "@/test/helpers/builders";
-import { performAccessibilityAction, pressButton, typeText } from "@/test/helpers/interactions";
+import { doubleTapButton, performAccessibilityAction, pressButton, typeText } from "@/test/helpers/interactions";
 import { readStoredData } from "@/test/helpers/renderApp";
 import { chooseStepSetAction, openSaveView, swipeStepSetRow } from "@/test/helpers/savedSteps";
 
@@ -20,15 +20,6 @@ const fullDatabase = buildDatabase({
 
 function getRowLabels() {
     return screen.getAllByRole("button", { name: /, \d+ cards?$/ }).map((row) => row.props.accessibilityLabel);
-}
-
-/** Both presses land before React renders, as they do while a screen is still sliding away. */
-async function doubleTapButton(name) {
-    const button = screen.getByRole("button", { name });
-    await act(async () => {
-        fireEvent.press(button);
-        fireEvent.press(button);
-    });
 }
 
 async function renameStepSet(currentName, name) {

@@ -2,7 +2,7 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import { TextInput } from "react-native";
 import { buildCards, buildDatabase, buildStepSet, getIds } from "@/test/helpers/builders";
 import { pressHardwareBack } from "@/test/helpers/deviceEvents";
-import { pressButton, typeText } from "@/test/helpers/interactions";
+import { doubleTapButton, pressButton, typeText } from "@/test/helpers/interactions";
 import { turnOnLock } from "@/test/helpers/locks";
 import { getDraftFileContents } from "@/test/helpers/pickedMedia";
 import { advanceTime, readStoredData } from "@/test/helpers/renderApp";
@@ -96,8 +96,8 @@ describe("Save", () => {
 
     it("creates one step set on a double tap", async () => {
         const services = await openReviewList();
-        fireEvent.press(screen.getByRole("button", { name: "Save" }));
-        const { stepSets } = await saveManual(services);
+        await doubleTapButton("Save");
+        const { stepSets } = await readStoredData(services, "database");
         expect(stepSets.map((stepSet) => stepSet.name)).toEqual(["Morning", "Untitled steps"]);
     });
 

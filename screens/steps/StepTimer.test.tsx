@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 import { buildCard } from "@/test/helpers/builders";
-import { setAppState, setWindowSize } from "@/test/helpers/deviceEvents";
+import { PHONE_LANDSCAPE_SIZE, setAppState, setWindowSize } from "@/test/helpers/deviceEvents";
 import { pressButton } from "@/test/helpers/interactions";
 import { advanceTime } from "@/test/helpers/renderApp";
 import { buildStepsDatabase, finishSteps, openSteps } from "@/test/helpers/steps";
@@ -40,7 +40,7 @@ it("does not advance the step when it ends", async () => {
 
 it.each([
     ["a tap on the focused step", () => pressButton("Step 2: Rub")],
-    ["rotation", () => setWindowSize({ width: 844, height: 390 })],
+    ["rotation", () => setWindowSize(PHONE_LANDSCAPE_SIZE)],
 ])("continues after %s", async (_description, performAction) => {
     await startTimer();
     await advanceTime(3000);

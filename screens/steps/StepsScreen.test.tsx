@@ -1,10 +1,10 @@
 import { screen } from "@testing-library/react-native";
 import { AccessibilityInfo } from "react-native";
 import { buildDatabase } from "@/test/helpers/builders";
-import { pressHardwareBack, setAppState, setWindowSize } from "@/test/helpers/deviceEvents";
-import { openTab, pressButton } from "@/test/helpers/interactions";
+import { PHONE_LANDSCAPE_SIZE, pressHardwareBack, setAppState, setWindowSize } from "@/test/helpers/deviceEvents";
+import { openTab, pressButton, REPEAT_PRESS_INTERVAL_MS } from "@/test/helpers/interactions";
 import { advanceTime, getPlayedPaths } from "@/test/helpers/renderApp";
-import { buildStepsDatabase, finishSteps, getStep, openSteps, REPEAT_PRESS_INTERVAL_MS } from "@/test/helpers/steps";
+import { buildStepsDatabase, finishSteps, getStep, openSteps } from "@/test/helpers/steps";
 
 async function openAndCloseScreen(buttonName) {
     await pressButton(buttonName);
@@ -115,7 +115,7 @@ describe("the run", () => {
         ["Say", () => openAndCloseScreen("Say")],
         ["the close-up", () => openAndCloseScreen("Close-up")],
         ["the save view", () => openAndCloseScreen("Saved steps")],
-        ["rotation", () => setWindowSize({ width: 844, height: 390 })],
+        ["rotation", () => setWindowSize(PHONE_LANDSCAPE_SIZE)],
         ["the background", () => setAppState("background")],
     ])("continues after %s", async (_description, interruptRun) => {
         await openSteps();

@@ -2,7 +2,7 @@ import { fireEvent, screen, within } from "@testing-library/react-native";
 import { HELP_URL } from "@/test/fakes/fakeServices";
 import { buildCards, buildDatabase, buildStepSet, getIds } from "@/test/helpers/builders";
 import { openTab, pressButton } from "@/test/helpers/interactions";
-import { LOCKED_SETTINGS, PASSCODE } from "@/test/helpers/passcode";
+import { LOCKED_SETTINGS, PASSCODE, WRONG_PASSCODE } from "@/test/helpers/passcode";
 import { renderApp } from "@/test/helpers/renderApp";
 import { enterPasscode, enterWrongPasscodes } from "@/test/helpers/settings";
 
@@ -77,7 +77,7 @@ describe("Help while Settings is locked", () => {
 
     it.each([
         ["opens on the correct", PASSCODE, 1],
-        ["does not open on a wrong", "1111", 0],
+        ["does not open on a wrong", WRONG_PASSCODE, 0],
     ])("%s passcode", async (_description, entry, expectedCallCount) => {
         const { linking } = await renderApp({ settings: LOCKED_SETTINGS });
         await pressButton("Help");

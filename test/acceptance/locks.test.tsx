@@ -13,7 +13,7 @@ const database = buildDatabase({
     stepSets: [buildStepSet("Empty"), buildStepSet("Washing", ["Soap", "Towel"])],
 });
 
-async function switchOnInSettings(label) {
+async function enableSetting(label) {
     await openTab("Settings");
     await setSwitch(label, true);
 }
@@ -21,7 +21,7 @@ async function switchOnInSettings(label) {
 describe("check 10: steps edit lock", () => {
     it("hides the pencil in Steps", async () => {
         await renderApp({ database, settings: { openStepSetId: "Washing" } });
-        await switchOnInSettings("Lock steps editing");
+        await enableSetting("Lock steps editing");
         await openScreen("Steps");
         expect(screen.getByText("1 / 2")).toBeOnTheScreen();
         expect(screen.queryByRole("button", { name: "Edit steps" })).toBeNull();
@@ -44,7 +44,7 @@ it.each([
     await openScreen(screenName);
     expect(screen.getByRole("button", { name })).toBeOnTheScreen();
 
-    await switchOnInSettings(lockLabel);
+    await enableSetting(lockLabel);
     await openScreen(screenName);
     expect(screen.queryByRole("button", { name })).toBeNull();
 });
@@ -54,7 +54,7 @@ describe("with the steps edit lock on", () => {
 
     beforeEach(async () => {
         services = await renderApp({ database });
-        await switchOnInSettings("Lock steps editing");
+        await enableSetting("Lock steps editing");
         await openScreen("the save view");
     });
 
@@ -86,7 +86,7 @@ describe("edit mode that was open before the steps edit lock", () => {
     ])("is not reached through %s", async (_description, leaveSettings) => {
         await renderApp({ database });
         await openScreen("edit mode");
-        await switchOnInSettings("Lock steps editing");
+        await enableSetting("Lock steps editing");
         await leaveSettings();
         expect(screen.getByRole("button", { name: "Help" })).toBeOnTheScreen();
     });
@@ -97,7 +97,7 @@ describe("with the card edit lock on", () => {
 
     beforeEach(async () => {
         services = await renderApp({ database });
-        await switchOnInSettings("Lock card editing");
+        await enableSetting("Lock card editing");
         await openScreen("Gallery");
     });
 

@@ -1,6 +1,6 @@
 import type { FileStore } from "@/services/types";
 
-export interface FakeFileStore extends FileStore {
+interface FakeFileStore extends FileStore {
     /** The content of the app's private files, by path. */
     files: Map<string, string>;
     /** The content of the files in the cache, by URI. */

@@ -1,13 +1,10 @@
-import { STARTER_CARDS } from "@/constants/starterCards";
-import { buildDatabase, buildVoicedCard } from "@/test/helpers/builders";
+import { buildDatabase, buildVoicedCard, serializeCopy } from "@/test/helpers/builders";
 import { getLoggedMessages } from "@/test/helpers/logs";
 import { DAMAGES, damageEveryCopy, damageStoredValue } from "./damage";
 import { combineFaults, rejectEvery, rejectOnce } from "./faultInjector";
 import { saveTextCard } from "./drafts";
-import { buildFamilyDatabase, createDevice, launchApp, relaunchApp, serializeCopy } from "./harness";
-import { getCardNames, listPaths, readFiles } from "./queries";
-
-const STARTER_NAMES = STARTER_CARDS.map((card) => card.en);
+import { buildDefaultDatabase, createDevice, launchApp, relaunchApp } from "./harness";
+import { getCardNames, listPaths, readFiles, STARTER_NAMES } from "./queries";
 
 async function saveCardAndRelaunchTwice(app) {
     await saveTextCard(app, "Brush");
@@ -26,7 +23,7 @@ describe.each(Object.keys(DAMAGES))("a stored value that is %s, with intact snap
     it("loads every card, page and step", async () => {
         const app = await launchApp(createDamagedDevice(damageStoredValue, damageName));
 
-        expect(app.getDatabase()).toEqual(buildFamilyDatabase());
+        expect(app.getDatabase()).toEqual(buildDefaultDatabase());
     });
 
     it("has the earlier cards and a new card after two relaunches", async () => {
@@ -134,7 +131,7 @@ it("rewrites a lost stored value from the snapshot without a change by the user"
 
     await app.actions.flushWrites();
 
-    expect(JSON.parse(app.device.keyValueStore.values.get("database")).data).toEqual(buildFamilyDatabase());
+    expect(JSON.parse(app.device.keyValueStore.values.get("database")).data).toEqual(buildDefaultDatabase());
 });
 
 it("prefers a snapshot whose revision is higher than the stored value's", async () => {

@@ -1,30 +1,29 @@
 import { createDefaultSettings } from "@/models/settings";
+import { LOCKED_SETTINGS } from "@/test/helpers/passcode";
 import { DAMAGES, damageEveryCopy, damageSnapshots, damageStoredValue, simulateAppUpdate } from "./damage";
 import { rejectOnce } from "./faultInjector";
 import { createDevice, launchApp, relaunchApp } from "./harness";
 
-const PASSCODE_SETTINGS = { settingsLock: true, passcodeHash: "hash", passcodeSalt: "salt" };
-
-const createLockedDevice = () => createDevice({ settings: PASSCODE_SETTINGS });
-const invalidateHash = (text) => text.replace('"hash"', "7");
+const createLockedDevice = () => createDevice({ settings: LOCKED_SETTINGS });
+const invalidateHash = (text) => text.replace(`"${LOCKED_SETTINGS.passcodeHash}"`, "7");
 
 it.each([
     ["is missing", DAMAGES.missing],
     ["is truncated", DAMAGES.truncated],
     ["has a newer version", DAMAGES.newerVersion],
     ["has an invalid hash", invalidateHash],
-])("a snapshot keeps the passcode when the stored value %s", async (_title, damage) => {
+])("a snapshot keeps the passcode when the stored value %s", async (_title, updateText) => {
     const device = createLockedDevice();
-    damageStoredValue(device, "settings", damage);
+    damageStoredValue(device, "settings", updateText);
 
-    expect((await launchApp(device)).getSettings()).toMatchObject(PASSCODE_SETTINGS);
+    expect((await launchApp(device)).getSettings()).toMatchObject(LOCKED_SETTINGS);
 });
 
 it("keeps the passcode when another field is invalid in every copy", async () => {
     const device = createLockedDevice();
     damageEveryCopy(device, "settings", (text) => text.replace('"cardsPerRow":3', '"cardsPerRow":99'));
 
-    expect((await launchApp(device)).getSettings()).toMatchObject({ ...PASSCODE_SETTINGS, cardsPerRow: 3 });
+    expect((await launchApp(device)).getSettings()).toMatchObject({ ...LOCKED_SETTINGS, cardsPerRow: 3 });
 });
 
 it("replaces a settings lock whose hash is lost with the edit locks", async () => {
@@ -57,9 +56,9 @@ it("reports lost settings when only media files remain", async () => {
 it.each([
     ["a read that rejected once", damageSnapshots, DAMAGES.truncated, () => rejectOnce("getItem", "settings")],
     ["a newer version", damageEveryCopy, DAMAGES.newerVersion, () => undefined],
-])("merges the passcode with a later change after %s", async (_title, applyDamage, damage, createFault) => {
+])("merges the passcode with a later change after %s", async (_title, applyDamage, updateText, createFault) => {
     const device = createLockedDevice();
-    applyDamage(device, "settings", damage);
+    applyDamage(device, "settings", updateText);
     const app = await launchApp(device, createFault());
     app.actions.updatePreferences({ cardsPerRow: 5 });
     await app.actions.flushWrites();
@@ -67,5 +66,5 @@ it.each([
 
     const relaunchedApp = await relaunchApp(app);
 
-    expect(relaunchedApp.getSettings()).toMatchObject({ ...PASSCODE_SETTINGS, cardsPerRow: 5, cardEditLock: false });
+    expect(relaunchedApp.getSettings()).toMatchObject({ ...LOCKED_SETTINGS, cardsPerRow: 5, cardEditLock: false });
 });

@@ -1,12 +1,8 @@
 import { EMPTY_CARD_CONTENT } from "@/models/card";
 import { createTemporaryFile } from "@/test/fakes/fakeServices";
+import { createPickedMedia } from "@/test/helpers/pickedMedia";
 
-export function pickMedia({ fileStore }, { extension = "jpg", ...overrides } = {}) {
-    const temporaryUri = createTemporaryFile(fileStore, extension, "picked");
-    return { type: "photo", temporaryUri, fileName: null, mimeType: null, durationMs: null, ...overrides };
-}
-
-export const importPhoto = (app) => app.actions.importVisual(pickMedia(app.device));
+export const importPhoto = (app) => app.actions.importVisual(createPickedMedia(app.device));
 
 export const importVoice = (app) => app.actions.importVoice(createTemporaryFile(app.device.fileStore, "m4a", "voice"));
 

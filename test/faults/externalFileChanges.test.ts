@@ -1,12 +1,13 @@
 import { getMediaPaths } from "@/models/card";
-import { buildDraft, importVoice, pickMedia } from "./drafts";
-import { buildFamilyDatabase, createDevice, launchApp, relaunchApp, waitForSave } from "./harness";
+import { createPickedMedia } from "@/test/helpers/pickedMedia";
+import { buildDraft, importVoice } from "./drafts";
+import { buildDefaultDatabase, createDevice, launchApp, relaunchApp, waitForSave } from "./harness";
 import { findCardByName, getCardNames } from "./queries";
 
 async function launchWithMovieCard() {
     const app = await launchApp();
     const visual = await app.actions.importVisual(
-        pickMedia(app.device, { type: "movie", extension: "mp4", durationMs: 3000 }),
+        createPickedMedia(app.device, { type: "movie", extension: "mp4", durationMs: 3000 }),
     );
     await app.actions.saveCard(buildDraft(app, "Brush", { ...visual, voicePath: await importVoice(app) }));
     await waitForSave();
@@ -22,7 +23,7 @@ function launchWithoutSoapMedia() {
 
 describe("a card whose media files are missing", () => {
     it("loads unchanged", async () => {
-        expect((await launchWithoutSoapMedia()).getDatabase()).toEqual(buildFamilyDatabase());
+        expect((await launchWithoutSoapMedia()).getDatabase()).toEqual(buildDefaultDatabase());
     });
 
     it("can be renamed", async () => {

@@ -3,26 +3,22 @@ import { createDefaultSettings } from "@/models/settings";
 import { SAVE_DELAY_MS } from "@/stores/autosave";
 import { createStores } from "@/stores/createStores";
 import { createFakeServices } from "@/test/fakes/fakeServices";
-import { buildDatabase, buildStepSet, buildVoicedCard } from "@/test/helpers/builders";
+import { buildDatabase, buildStepSet, buildVoicedCard, serializeCopy } from "@/test/helpers/builders";
 import { createFaultInjector } from "./faultInjector";
 
 beforeEach(() => jest.useFakeTimers({ now: new Date("2027-02-01T00:00:00Z") }));
 afterEach(() => jest.clearAllTimers());
 
 /** The voiced photo cards "Soap" and "Towel" on the page "My cards", and the step set "Wash". */
-export function buildFamilyDatabase() {
+export function buildDefaultDatabase() {
     return buildDatabase({
         cards: [buildVoicedCard("Soap"), buildVoicedCard("Towel")],
         stepSets: [buildStepSet("Wash", ["Soap", "Towel"])],
     });
 }
 
-export function serializeCopy(data, revision = 1) {
-    return JSON.stringify({ schemaVersion: 1, revision, data });
-}
-
 /** Creates services whose storage outlasts a launch. Each document is at revision 2 and has snapshots 1 and 2. */
-export function createDevice({ database = buildFamilyDatabase(), settings = {} } = {}) {
+export function createDevice({ database = buildDefaultDatabase(), settings = {} } = {}) {
     const device = createFakeServices();
     const documents = { database, settings: { ...createDefaultSettings("en"), ...settings } };
     for (const [name, data] of Object.entries(documents)) {

@@ -1,11 +1,11 @@
 import { STARTER_CARDS } from "@/constants/starterCards";
 import { findCard } from "@/models/database";
 import { createFakeServices } from "@/test/fakes/fakeServices";
-import { buildDatabase, buildVoicedCard } from "@/test/helpers/builders";
+import { buildDatabase, buildVoicedCard, serializeCopy } from "@/test/helpers/builders";
 import { DAMAGES, damageEveryCopy, damageSnapshots, damageStoredValue, simulateAppUpdate } from "./damage";
 import { rejectEvery, rejectOnce } from "./faultInjector";
 import { buildDraft, importVoice, saveTextCard } from "./drafts";
-import { buildFamilyDatabase, createDevice, launchApp, relaunchApp, serializeCopy } from "./harness";
+import { buildDefaultDatabase, createDevice, launchApp, relaunchApp } from "./harness";
 import { findCardByName, getCardNames, listMissingMedia } from "./queries";
 
 const [VOICED_STARTER, DELETED_STARTER, STEP_STARTER] = STARTER_CARDS;
@@ -50,13 +50,13 @@ describe.each([
     ["snapshots whose reads rejected for one launch", launchWithRejectedSnapshots],
     ["copies of a newer version, after an update", launchWithNewerVersion],
 ])("recovering %s", (_title, launchUnreadableApp) => {
-    async function recoverAfter(changeFallbackData) {
+    async function recoverAfterChange(changeFallbackData) {
         const app = await launchUnreadableApp(await createCustomizedDevice());
         await changeFallbackData(app);
         return recoverData(app);
     }
 
-    const recoverAfterNewCard = () => recoverAfter((app) => saveTextCard(app, "Brush"));
+    const recoverAfterNewCard = () => recoverAfterChange((app) => saveTextCard(app, "Brush"));
 
     it("keeps the cards of both sides on the starter page", async () => {
         const app = await recoverAfterNewCard();
@@ -78,7 +78,7 @@ describe.each([
     it("keeps the earlier voice of a starter card that was renamed in the meantime", async () => {
         const { cardId } = VOICED_STARTER;
 
-        const app = await recoverAfter((app) => app.actions.saveCard({ ...buildDraft(app, "Okay"), cardId }));
+        const app = await recoverAfterChange((app) => app.actions.saveCard({ ...buildDraft(app, "Okay"), cardId }));
 
         expect(findCard(app.getDatabase(), cardId)).toMatchObject({
             nameByLang: { en: "Okay" },
@@ -87,13 +87,13 @@ describe.each([
     });
 
     it("keeps a starter card that was deleted in the meantime when a recovered step needs it", async () => {
-        const app = await recoverAfter((app) => app.actions.deleteCard(STEP_STARTER.cardId));
+        const app = await recoverAfterChange((app) => app.actions.deleteCard(STEP_STARTER.cardId));
 
         expect(app.getDatabase().stepSets[0].cardIds).toEqual([STEP_STARTER.cardId]);
     });
 
     it("gives a step set of the same name a suffix", async () => {
-        const app = await recoverAfter((app) => app.actions.addStepSet("Morning"));
+        const app = await recoverAfterChange((app) => app.actions.addStepSet("Morning"));
 
         expect(app.getDatabase().stepSets.map(({ name }) => name)).toEqual(["Morning", "Morning (2)"]);
     });
@@ -116,7 +116,7 @@ describe("retryLoad", () => {
 
         await app.actions.retryLoad();
 
-        expect(app.getDatabase()).toEqual(buildFamilyDatabase());
+        expect(app.getDatabase()).toEqual(buildDefaultDatabase());
     });
 
     it("clears the issue when the data is readable", async () => {

@@ -1,3 +1,7 @@
+import { STARTER_CARDS } from "@/constants/starterCards";
+
+export const STARTER_NAMES = STARTER_CARDS.map((card) => card.en);
+
 export const getCardNames = (app) => app.getDatabase().cards.map((card) => card.nameByLang.en);
 
 export const findCardByName = (app, name) => app.getDatabase().cards.find((card) => card.nameByLang.en === name);

@@ -73,7 +73,7 @@ const ACTIONS = {
     },
 };
 
-function relaunchDamaged(app, applyDamage, index) {
+function relaunchWithDamage(app, applyDamage, index) {
     applyDamage(app.device, "database", pickItem(Object.values(DAMAGES), index));
     return relaunchApp(app);
 }
@@ -82,8 +82,8 @@ function relaunchDamaged(app, applyDamage, index) {
 const RELAUNCHES = {
     relaunch: (app) => relaunchApp(app),
     relaunchWithReadFault: (app, index) => relaunchApp(app, failAtIndex(index, "reject")),
-    relaunchWithDamagedValue: (app, index) => relaunchDamaged(app, damageStoredValue, index),
-    relaunchWithDamagedCopies: (app, index) => relaunchDamaged(app, damageEveryCopy, index),
+    relaunchWithDamagedValue: (app, index) => relaunchWithDamage(app, damageStoredValue, index),
+    relaunchWithDamagedCopies: (app, index) => relaunchWithDamage(app, damageEveryCopy, index),
     relaunchAfterUpdate: (app) => {
         simulateAppUpdate(app.device);
         return relaunchApp(app);
@@ -128,7 +128,7 @@ async function runSequence(commands, checks) {
     for (const command of commands) {
         app = await runCommand(app, command);
         await advanceTime(10);
-        violations.push(...checks.flatMap((check) => check(app)));
+        violations.push(...checks.flatMap((runCheck) => runCheck(app)));
     }
 
     app.clearFault();

@@ -1,15 +1,14 @@
-import { STARTER_CARDS } from "@/constants/starterCards";
+import { createPickedMedia } from "@/test/helpers/pickedMedia";
 import { DAMAGES, damageEveryCopy, damageStoredValue, simulateAppUpdate } from "./damage";
 import { blockWrites, failAtIndex, rejectEvery } from "./faultInjector";
-import { importPhoto, pickMedia, saveTextCard } from "./drafts";
-import { buildFamilyDatabase, createDevice, launchApp, relaunchApp, waitForSave, waitUntilIdle } from "./harness";
-import { getCardNames, listPaths } from "./queries";
+import { importPhoto, saveTextCard } from "./drafts";
+import { buildDefaultDatabase, createDevice, launchApp, relaunchApp, waitForSave, waitUntilIdle } from "./harness";
+import { getCardNames, listPaths, STARTER_NAMES } from "./queries";
 
-const STARTER_NAMES = STARTER_CARDS.map((card) => card.en);
 const USER_CONTENT_PATTERN = /Soap|Grandma|picked/;
 
 /** The user's data is in every directory and in the cache, and a recovery file is readable but not merged. */
-async function launchWithDataEverywhere() {
+async function launchWithDataInEveryDirectory() {
     const device = createDevice();
     damageStoredValue(device, "database", DAMAGES.newerVersion);
     const app = await launchApp(device);
@@ -17,7 +16,7 @@ async function launchWithDataEverywhere() {
     await importPhoto(app);
     await app.actions.savePendingDraft({ name: "Grandma" });
     await waitUntilIdle();
-    pickMedia(device);
+    createPickedMedia(device);
     simulateAppUpdate(device);
     app.takeOperations();
     return app;
@@ -31,13 +30,13 @@ function locateUserContent({ keyValueStore, fileStore }) {
 
 /** Stops a reset at each operation from its first write on, and collects what remains after a relaunch. */
 async function locateContentAfterEachStop() {
-    const referenceApp = await launchWithDataEverywhere();
+    const referenceApp = await launchWithDataInEveryDirectory();
     await referenceApp.actions.resetDatabase();
     const operations = referenceApp.takeOperations();
 
     const locations = [];
     for (let index = operations.indexOf("setItem database"); index < operations.length; index++) {
-        const app = await launchWithDataEverywhere();
+        const app = await launchWithDataInEveryDirectory();
         app.injectFault(failAtIndex(index, "stop"));
         void app.actions.resetDatabase();
         await waitUntilIdle();
@@ -57,7 +56,7 @@ it("replaces all cards, pages and step sets with the seed", async () => {
 });
 
 it("removes the user's content from the stored value, every directory and the caches", async () => {
-    const app = await launchWithDataEverywhere();
+    const app = await launchWithDataInEveryDirectory();
 
     await app.actions.resetDatabase();
 
@@ -141,7 +140,7 @@ it("keeps the state when its write fails", async () => {
 
     await app.actions.resetDatabase();
 
-    expect(app.getDatabase()).toEqual(buildFamilyDatabase());
+    expect(app.getDatabase()).toEqual(buildDefaultDatabase());
 });
 
 it.each(["setItem", "deleteFile", "clearCaches"])("reports a failure of %s", async (operationName) => {

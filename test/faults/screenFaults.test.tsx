@@ -1,12 +1,18 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 import { MAX_DATABASE_BYTES } from "@/constants/limits";
 import { buildCard, buildDatabase, buildPage, buildStepSet, buildVoicedCard, getIds } from "@/test/helpers/builders";
 import { openNewCard, openStoredCard, saveCard } from "@/test/helpers/cardEditor";
 import { setAppState } from "@/test/helpers/deviceEvents";
 import { doubleTapCard, getTileNames, openGallery } from "@/test/helpers/gallery";
-import { openTab, performAccessibilityAction, pressButton, typeText } from "@/test/helpers/interactions";
+import {
+    doubleTapButton,
+    openTab,
+    performAccessibilityAction,
+    pressButton,
+    typeText,
+} from "@/test/helpers/interactions";
 import { LOCKED_SETTINGS, PASSCODE } from "@/test/helpers/passcode";
-import { advanceTime, readStoredData } from "@/test/helpers/renderApp";
+import { readStoredData } from "@/test/helpers/renderApp";
 import { chooseStepSetAction, openSaveView } from "@/test/helpers/savedSteps";
 import { enterPasscode, openSettings } from "@/test/helpers/settings";
 import { buildStepsDatabase, openSteps } from "@/test/helpers/steps";
@@ -16,16 +22,6 @@ async function addPage(name) {
     await pressButton("Add page");
     await typeText("Name", name);
     await pressButton("Add");
-}
-
-/** Both presses arrive before the next render, as on a busy phone. */
-async function doubleTapButton(name) {
-    const button = screen.getByRole("button", { name });
-    act(() => {
-        fireEvent.press(button);
-        fireEvent.press(button);
-    });
-    await advanceTime(0);
 }
 
 describe("a card that is saved on a full disk", () => {

@@ -57,6 +57,11 @@ export function buildDatabase({ cards = [], pages = [buildPage("My cards", getId
     };
 }
 
+/** Returns the text of a stored value or a snapshot that holds `data`. */
+export function serializeCopy(data, revision = 1) {
+    return JSON.stringify({ schemaVersion: 1, revision, data });
+}
+
 export function getIds(records) {
     return records.map((record) => record.id);
 }

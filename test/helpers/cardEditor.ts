@@ -1,12 +1,9 @@
 import { screen, within } from "@testing-library/react-native";
 import { buildDatabase } from "./builders";
 import { doubleTapCard } from "./gallery";
-import { openTab, pressButton } from "./interactions";
+import { openTab, pressButton, REPEAT_PRESS_INTERVAL_MS } from "./interactions";
 import { createPickedPhoto } from "./pickedMedia";
 import { advanceTime, readStoredData, renderApp } from "./renderApp";
-
-/** Longer than the interval in which a repeated press is ignored. */
-export const PRESS_INTERVAL_MS = 1000;
 
 /** Launches the app, by default without cards, and opens Create a card. */
 export async function openNewCard(options = {}) {
@@ -26,14 +23,14 @@ export async function openStoredCard(name, options) {
 export async function pickFromAlbum(services, files = [createPickedPhoto(services)]) {
     services.mediaPicker.pickFromAlbum.mockResolvedValueOnce(files);
     await pressButton("Album");
-    await advanceTime(PRESS_INTERVAL_MS);
+    await advanceTime(REPEAT_PRESS_INTERVAL_MS);
 }
 
 export async function recordVoice(durationMs = 2000) {
     await pressButton("Record");
     await advanceTime(durationMs);
     await pressButton("Stop");
-    await advanceTime(PRESS_INTERVAL_MS);
+    await advanceTime(REPEAT_PRESS_INTERVAL_MS);
 }
 
 /** Presses Save and returns the last stored card. */

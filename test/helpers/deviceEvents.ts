@@ -2,6 +2,7 @@ import { act } from "@testing-library/react-native";
 import { AppState, BackHandler, Dimensions } from "react-native";
 
 export const PHONE_SIZE = { width: 390, height: 844 };
+export const PHONE_LANDSCAPE_SIZE = { width: 844, height: 390 };
 export const TABLET_LANDSCAPE_SIZE = { width: 1180, height: 820 };
 
 /** Replaces `emitter.addEventListener` and returns the live set of listeners. */

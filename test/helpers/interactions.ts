@@ -1,5 +1,8 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import { advanceTime } from "./renderApp";
+
+/** After this interval, a second press of the same button is not a double tap. */
+export const REPEAT_PRESS_INTERVAL_MS = 600;
 
 /** Presses the control and settles what it started, without advancing the clock. */
 export async function pressControl(role, name) {
@@ -9,6 +12,16 @@ export async function pressControl(role, name) {
 
 export async function pressButton(name) {
     await pressControl("button", name);
+}
+
+/** Both presses arrive before the next render, as they do while the JS thread is busy. */
+export async function doubleTapButton(name) {
+    const button = screen.getByRole("button", { name });
+    act(() => {
+        fireEvent.press(button);
+        fireEvent.press(button);
+    });
+    await advanceTime(0);
 }
 
 /** The tab bar is rendered after the screen, so its control is the last one with that label. */

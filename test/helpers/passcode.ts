@@ -1,6 +1,7 @@
 import { createHash } from "node:crypto";
 
 export const PASSCODE = "1234";
+export const WRONG_PASSCODE = "1111";
 
 const SALT = "0a1b2c3d";
 

@@ -1,15 +1,20 @@
 import { isDraftPath, PENDING_DRAFT_PATH } from "@/storage/draftFiles";
 import { createTemporaryFile } from "@/test/fakes/fakeServices";
 
-/** Adds a temporary file, whose content is `fileName`, and returns it as the picker would. */
+/** Adds a temporary file and returns it as the picker would. */
+export function createPickedMedia({ fileStore }, { extension = "jpg", content = "picked", ...overrides } = {}) {
+    const temporaryUri = createTemporaryFile(fileStore, extension, content);
+    return { type: "photo", temporaryUri, fileName: null, mimeType: null, durationMs: null, ...overrides };
+}
+
+/** The content of the file is `fileName`. */
 export function createPickedPhoto(services, fileName = "photo.jpg") {
-    const temporaryUri = createTemporaryFile(services.fileStore, "jpg", fileName);
-    return { type: "photo", temporaryUri, fileName, mimeType: "image/jpeg", durationMs: null };
+    return createPickedMedia(services, { content: fileName, fileName, mimeType: "image/jpeg" });
 }
 
 export function createPickedMovie(services, durationMs = 3000) {
-    const temporaryUri = createTemporaryFile(services.fileStore, "mp4", "movie.mp4");
-    return { type: "movie", temporaryUri, fileName: "movie.mp4", mimeType: "video/mp4", durationMs };
+    const file = { extension: "mp4", content: "movie.mp4", fileName: "movie.mp4", mimeType: "video/mp4" };
+    return createPickedMedia(services, { ...file, type: "movie", durationMs });
 }
 
 /** Makes the next call of `mock` wait, and returns the function that lets it run. */

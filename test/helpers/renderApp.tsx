@@ -2,6 +2,7 @@ import { act, render, screen } from "@testing-library/react-native";
 import { App } from "@/app/App";
 import { createDefaultSettings } from "@/models/settings";
 import { createFakeServices } from "@/test/fakes/fakeServices";
+import { serializeCopy } from "./builders";
 import { PHONE_SIZE, setWindowSize } from "./deviceEvents";
 
 /** Long enough for the autosave to write. */
@@ -16,7 +17,7 @@ export async function advanceTime(durationMs) {
 }
 
 function storeDocument(services, key, data) {
-    services.keyValueStore.values.set(key, JSON.stringify({ schemaVersion: 1, revision: 1, data }));
+    services.keyValueStore.values.set(key, serializeCopy(data));
 }
 
 /** Launches the whole app on fakes and a fake clock. Without `database`, it is a fresh install. */

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { Platform } from "react-native";
 import { openTab, pressButton, pressControl } from "./interactions";
+import { WRONG_PASSCODE } from "./passcode";
 import { advanceTime, renderApp } from "./renderApp";
 
 const FINAL_CONFIRM_DELAY_MS = 1000;
@@ -41,7 +42,7 @@ export async function enterPasscode(digits) {
 }
 
 export async function enterWrongPasscodes(entryCount) {
-    await enterPasscode("1111".repeat(entryCount));
+    await enterPasscode(WRONG_PASSCODE.repeat(entryCount));
 }
 
 export async function confirmReset() {

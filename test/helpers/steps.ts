@@ -1,11 +1,8 @@
 import { act, screen } from "@testing-library/react-native";
 import { fireGestureHandler } from "react-native-gesture-handler/jest-utils";
 import { buildDatabase, buildStepSet, buildVoicedCard, getIds } from "./builders";
-import { findAncestor, pressButton } from "./interactions";
+import { findAncestor, pressButton, REPEAT_PRESS_INTERVAL_MS } from "./interactions";
 import { advanceTime, renderApp } from "./renderApp";
-
-/** After this long, a second press of the same button is not a double tap. */
-export const REPEAT_PRESS_INTERVAL_MS = 600;
 
 /** Builds one step set, "Wash", with a step for each of `cards`. */
 export function buildStepsDatabase(cards = ["Soap", "Rub", "Dry"].map((name) => buildVoicedCard(name))) {

@@ -2,13 +2,14 @@ import { buildDatabase, buildStepSet } from "./builders";
 import { pickFromAlbum } from "./cardEditor";
 import { pressButton } from "./interactions";
 import { createPickedPhoto } from "./pickedMedia";
-import { renderApp } from "./renderApp";
+import { openSaveView } from "./savedSteps";
 
 /** Launches the app with one empty step set and opens Steps from photos. */
 export async function openStepsFromPhotos(options = {}) {
-    const services = await renderApp({ database: buildDatabase({ stepSets: [buildStepSet("Morning")] }), ...options });
-    await pressButton(/^Steps/);
-    await pressButton("Saved steps");
+    const services = await openSaveView({
+        database: buildDatabase({ stepSets: [buildStepSet("Morning")] }),
+        ...options,
+    });
     await pressButton("Steps from photos");
     return services;
 }
