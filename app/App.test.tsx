@@ -1,4 +1,5 @@
-import { screen } from "@testing-library/react-native";
+import { BottomTabBar } from "@react-navigation/bottom-tabs";
+import { screen, within } from "@testing-library/react-native";
 import * as SplashScreen from "expo-splash-screen";
 import { AccessibilityInfo } from "react-native";
 import { createFakeServices } from "@/test/fakes/fakeServices";
@@ -25,6 +26,18 @@ describe("splash screen", () => {
         await renderApp();
         expect(SplashScreen.hide).toHaveBeenCalledTimes(1);
     });
+});
+
+it("shows the five tabs in order", async () => {
+    await renderApp({ database });
+    const tabs = within(screen.UNSAFE_getByType(BottomTabBar)).getAllByLabelText(/./);
+    expect(tabs.map((tab) => tab.props.accessibilityLabel)).toEqual([
+        "Top",
+        "Talk",
+        "Gallery",
+        "Create a card",
+        "Settings",
+    ]);
 });
 
 it("shows the interface in Japanese on a Japanese device", async () => {
@@ -79,6 +92,13 @@ describe("after a failed read", () => {
         await pressButton("Try again");
         expect(screen.getByText("The data still cannot be opened")).toBeOnTheScreen();
     });
+});
+
+it("tells the supporter when the settings are unusable", async () => {
+    const services = createFakeServices();
+    services.keyValueStore.values.set("settings", "{");
+    await renderApp({ services });
+    expect(screen.getByText("Your settings could not be opened")).toBeOnTheScreen();
 });
 
 describe("after a render error", () => {

@@ -29,6 +29,17 @@ it("has no kanji in the text that the learner sees in Steps", () => {
     expect(listStrings(ja.steps).filter(([, text]) => /\p{Script=Han}/u.test(text))).toEqual([]);
 });
 
+it.each([
+    ["finished", "できた"],
+    ["allDone", "ぜんぶ できた"],
+    ["restart", "もういちど"],
+    ["goBack", "もどる"],
+    ["now", "いま"],
+    ["next", "つぎ"],
+])("steps.%s is %s in Japanese", (key, expected) => {
+    expect(ja.steps[key]).toBe(expected);
+});
+
 describe.each([
     ["en", en],
     ["ja", ja],

@@ -3,6 +3,7 @@ import { buildCard, buildDatabase, buildStepSet, buildVoicedCard } from "@/test/
 import { openNewCard, openStoredCard } from "@/test/helpers/cardEditor";
 import { pressButton, typeText } from "@/test/helpers/interactions";
 import { readStoredData } from "@/test/helpers/renderApp";
+import { openScreen } from "@/test/helpers/routes";
 
 const database = buildDatabase({
     cards: [buildCard("Milk"), buildVoicedCard("Apple")],
@@ -30,6 +31,21 @@ describe("Delete card", () => {
         await pressButton("Delete card");
         await pressButton("Delete");
         expect(JSON.stringify(await readStoredData(services, "database"))).not.toContain("Apple");
+    });
+
+    it("shows the new card count of an affected step set", async () => {
+        await openStoredCard("Apple", { database });
+        await pressButton("Delete card");
+        await pressButton("Delete");
+        await openScreen("the save view");
+        expect(screen.getByRole("button", { name: "Morning, 0 cards" })).toBeOnTheScreen();
+    });
+
+    it("deletes nothing when the confirmation is cancelled", async () => {
+        const services = await openStoredCard("Apple", { database });
+        await pressButton("Delete card");
+        await pressButton("Cancel");
+        expect(await readStoredData(services, "database")).toEqual(database);
     });
 
     it("closes a changed editor without a second question", async () => {

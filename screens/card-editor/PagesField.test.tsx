@@ -19,9 +19,9 @@ async function saveCardOnSchoolAndPark() {
     return services;
 }
 
-it("checks the page last viewed for a new card", async () => {
+it.each(["Talk", "Gallery"])("checks the page last viewed in %s for a new card", async (tabName) => {
     await renderApp({ database });
-    await openTab("Talk");
+    await openTab(tabName);
     await pressControl("tab", "School");
     await openTab("Create a card");
     expect(screen.getByRole("checkbox", { checked: true })).toHaveAccessibleName("School");

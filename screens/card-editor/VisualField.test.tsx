@@ -164,3 +164,22 @@ describe("Text", () => {
         expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
     });
 });
+
+describe("a denied permission links to the system settings", () => {
+    it("for the album", async () => {
+        const services = await openNamedCard();
+        services.mediaPicker.pickFromAlbum.mockRejectedValue(new UserError("albumDenied"));
+        await pressButton("Album");
+        await pressButton("Open settings");
+        expect(services.linking.openSystemSettings).toHaveBeenCalledTimes(1);
+    });
+
+    it("for the camera", async () => {
+        const services = await openNamedCard();
+        services.mediaPicker.captureWithCamera.mockRejectedValue(new UserError("cameraDenied"));
+        await pressButton("Camera");
+        await pressButton("Take a photo");
+        await pressButton("Open settings");
+        expect(services.linking.openSystemSettings).toHaveBeenCalledTimes(1);
+    });
+});

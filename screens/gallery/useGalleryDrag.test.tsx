@@ -170,6 +170,12 @@ describe("a drag", () => {
         expect(await readCardIdsByPage(services)).toEqual(UNCHANGED);
     });
 
+    it.each(["copy-pad", "trash-pad"])("shows the %s", async (testId) => {
+        await openGallery({ database });
+        await startCardDrag("Yes");
+        expect(screen.getByTestId(testId)).toBeOnTheScreen();
+    });
+
     it("disables paging", async () => {
         await openGallery({ database });
         await startCardDrag("Yes");

@@ -1,5 +1,6 @@
 import { screen } from "@testing-library/react-native";
 import { UserError } from "@/models/userError";
+import { createTemporaryFile } from "@/test/fakes/fakeServices";
 import { buildCard, buildDatabase, buildStepSet, buildVoicedCard } from "@/test/helpers/builders";
 import { recordVoice } from "@/test/helpers/cardEditor";
 import { pressHardwareBack, setAppState } from "@/test/helpers/deviceEvents";
@@ -115,9 +116,9 @@ describe("the previous recording", () => {
     it("is replaced by Record again", async () => {
         const services = await openRecordVoices();
         await recordVoice();
-        const firstPath = await readVoicePath(services, "Wet");
+        services.voiceRecorder.stopRecording.mockResolvedValue(createTemporaryFile(services.fileStore, "m4a", "new"));
         await replaceRecording();
-        expect(await readVoicePath(services, "Wet")).not.toBe(firstPath);
+        expect(services.fileStore.files.get(await readVoicePath(services, "Wet"))).toBe("new");
     });
 
     it("returns to the waiting card after Record again", async () => {

@@ -2,7 +2,7 @@ import { screen, within } from "@testing-library/react-native";
 import { MAX_STEP_SET_COUNT } from "@/constants/limits";
 import { buildCard, buildDatabase, buildStepSet } from "@/test/helpers/builders";
 import { doubleTapButton, performAccessibilityAction, pressButton, typeText } from "@/test/helpers/interactions";
-import { readStoredData } from "@/test/helpers/renderApp";
+import { readStoredData, relaunchApp } from "@/test/helpers/renderApp";
 import { chooseStepSetAction, openSaveView, swipeStepSetRow } from "@/test/helpers/savedSteps";
 
 const database = buildDatabase({
@@ -53,6 +53,14 @@ describe("the list", () => {
     it("opens a tapped step set", async () => {
         await openSaveView({ database });
         await pressButton("Bedtime, 1 card");
+        expect(screen.getByRole("button", { name: "Step 1: Dress" })).toBeOnTheScreen();
+    });
+
+    it("keeps the tapped step set open after a relaunch", async () => {
+        const services = await openSaveView({ database });
+        await pressButton("Bedtime, 1 card");
+        await relaunchApp(services);
+        await pressButton("Steps");
         expect(screen.getByRole("button", { name: "Step 1: Dress" })).toBeOnTheScreen();
     });
 

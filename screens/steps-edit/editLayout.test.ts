@@ -20,6 +20,11 @@ describe("getEditLayout", () => {
         expect(canvasGrid.rect.height + 60 + 49 + cardList.grid.rect.height).toBe(700);
     });
 
+    it("puts the card list below the canvas", () => {
+        const { canvasGrid, cardList } = buildLayout();
+        expect(cardList.grid.rect.y).toBeGreaterThan(canvasGrid.rect.y + canvasGrid.rect.height);
+    });
+
     it("puts the card list in the right half when isWide is true", () => {
         const { cardList } = buildLayout({ isWide: true, size: { width: 1000, height: 700 } });
         expect(cardList.grid.rect).toEqual({ x: 500, y: 49, width: 500, height: 651 });

@@ -67,7 +67,12 @@ describe("the review list", () => {
         const services = await openReviewList();
         await pressButton("Remove step 2");
         await pressButton("Remove");
-        expect(getDraftFileContents(services)).not.toContain("2.jpg at 1600");
+        expect(getDraftFileContents(services)).toEqual([
+            "1.jpg at 1600",
+            "1.jpg at 1600 at 480",
+            "3.jpg at 1600",
+            "3.jpg at 1600 at 480",
+        ]);
     });
 });
 

@@ -15,6 +15,12 @@ describe("a tap", () => {
         expect(getStep(2)).toBeSelected();
     });
 
+    it("gives the step the enlarged border", async () => {
+        await openSteps();
+        await pressButton("Step 2: Rub");
+        expect(within(getStep(2)).getByTestId("tile-border").props.className).toContain("border-[5px]");
+    });
+
     it("leaves a border on the step after its highlight ends", async () => {
         await openSteps({ settings: { soundOn: false } });
         await pressButton("Step 2: Rub");

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, within } from "@testing-library/react-native";
+import { act, fireEvent, screen, userEvent, within } from "@testing-library/react-native";
 import { buildCard, buildDatabase, buildMovieCard, buildPage, buildVoicedCard } from "@/test/helpers/builders";
 import { setAppState } from "@/test/helpers/deviceEvents";
 import { openTab, pressButton, pressControl } from "@/test/helpers/interactions";
@@ -41,6 +41,12 @@ describe("voices", () => {
         expect(getPlayedPaths(services)).toEqual(["media/Yes-3.m4a"]);
     });
 
+    it("plays the voice of a card that is pressed for 3 seconds", async () => {
+        const services = await openTalk();
+        await userEvent.longPress(screen.getByRole("button", { name: "Yes" }), { duration: 3000 });
+        expect(getPlayedPaths(services)).toEqual(["media/Yes-3.m4a"]);
+    });
+
     it("plays nothing with sound off", async () => {
         const services = await openTalk({ soundOn: false });
         await pressButton("Yes");
@@ -76,12 +82,13 @@ describe("voices", () => {
     });
 
     it.each([
+        ["a silent card is tapped", () => pressButton("Silent")],
         ["another tab opens", () => openTab("Top")],
         ["the app enters the background", () => setAppState("background")],
-    ])("stops the voice when %s", async (_event, leaveTalk) => {
+    ])("stops the voice when %s", async (_event, interruptVoice) => {
         const services = await openTalk();
         await pressButton("Yes");
-        await leaveTalk();
+        await interruptVoice();
         expect(services.voicePlayer.stopVoice).toHaveBeenCalledTimes(1);
     });
 
@@ -115,6 +122,14 @@ describe("movies", () => {
         expect(getTile("Wave").getByTestId("movie-player")).toHaveProp("isMuted", true);
     });
 
+    it.each(["finish", "error"])("returns to the still on the player's %s event", async (eventName) => {
+        await openTalk();
+        await pressButton("Wave");
+        fireEvent(screen.getByTestId("movie-player"), eventName);
+        await advanceTime(0);
+        expect(getTile("Wave").getByTestId("movie-badge", { includeHiddenElements: true })).toBeOnTheScreen();
+    });
+
     it("mounts a player only for the movie tapped last", async () => {
         await openTalk();
         await pressButton("Wave");
@@ -143,4 +158,9 @@ describe("pages", () => {
         await pressControl("tab", "Empty");
         expect(screen.getByText("No cards on this page")).toBeOnTheScreen();
     });
+});
+
+it("offers no editing action on a card", async () => {
+    await openTalk();
+    expect(screen.getByRole("button", { name: "Yes" }).props.accessibilityActions).toBeUndefined();
 });

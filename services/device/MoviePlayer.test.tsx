@@ -8,7 +8,11 @@ jest.mock("expo-video", () => ({ useVideoPlayer: jest.fn(), VideoView: "VideoVie
 let player;
 
 beforeEach(() => {
-    player = Object.assign(new EventEmitter(), { muted: false, play: jest.fn(() => ({ muted: player.muted })) });
+    player = Object.assign(new EventEmitter(), {
+        loop: false,
+        muted: false,
+        play: jest.fn(() => ({ muted: player.muted })),
+    });
     useVideoPlayer.mockImplementation((_source, configurePlayer) => {
         configurePlayer(player);
         return player;
@@ -28,6 +32,12 @@ describe("MoviePlayer", () => {
         screen.rerender(<MoviePlayer uri="movie.mp4" isMuted onFinish={jest.fn()} />);
 
         expect(player.play).toHaveBeenCalledTimes(1);
+    });
+
+    it("plays the movie once", () => {
+        render(<MoviePlayer uri="movie.mp4" isMuted />);
+
+        expect(player.loop).toBe(false);
     });
 
     it("mixes with a playing voice", () => {

@@ -6,6 +6,14 @@ import { haptics } from "./haptics";
 jest.mock("expo-haptics");
 
 describe("playLightImpact", () => {
+    it("requests the light style", () => {
+        impactAsync.mockResolvedValue();
+
+        haptics.playLightImpact();
+
+        expect(impactAsync).toHaveBeenLastCalledWith("light");
+    });
+
     it("logs a native rejection instead of leaving it unhandled", async () => {
         impactAsync.mockRejectedValue(new Error("No vibrator"));
 

@@ -12,6 +12,12 @@ beforeEach(() => {
 });
 
 describe("acquireWakeLock", () => {
+    it("activates one lock", () => {
+        keepAwake.acquireWakeLock();
+
+        expect(activeTags.size).toBe(1);
+    });
+
     it("returns a function that releases the lock", () => {
         const releaseWakeLock = keepAwake.acquireWakeLock();
 

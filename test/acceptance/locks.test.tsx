@@ -2,7 +2,7 @@ import { screen } from "@testing-library/react-native";
 import { buildCard, buildDatabase, buildStepSet } from "@/test/helpers/builders";
 import { pressHardwareBack } from "@/test/helpers/deviceEvents";
 import { doubleTapCard, dragCard, getPadPoint } from "@/test/helpers/gallery";
-import { openTab, pressButton } from "@/test/helpers/interactions";
+import { findAncestor, openTab, pressButton } from "@/test/helpers/interactions";
 import { readStoredData, relaunchApp, renderApp } from "@/test/helpers/renderApp";
 import { openScreen } from "@/test/helpers/routes";
 import { swipeStepSetRow } from "@/test/helpers/savedSteps";
@@ -102,6 +102,11 @@ describe("with the card edit lock on", () => {
     });
 
     it("the Create tab is greyed out", () => {
+        const tabContent = findAncestor(screen.getByText("Create a card"), ({ props }) => props["aria-disabled"]);
+        expect(tabContent).toHaveStyle({ opacity: 0.35 });
+    });
+
+    it("the Create tab is disabled for screen readers", () => {
         expect(screen.getByLabelText("Create a card")).toBeDisabled();
     });
 

@@ -35,14 +35,24 @@ it("replaces a settings lock whose hash is lost with the edit locks", async () =
     expect(app.getSettings()).toMatchObject({ settingsLock: false, cardEditLock: true, stepsEditLock: true });
 });
 
-it("applies the defaults with both edit locks and reports it when every copy is unusable", async () => {
-    const device = createLockedDevice();
-    damageEveryCopy(device, "settings", DAMAGES.truncated);
+describe("when every copy is unusable", () => {
+    function launchWithUnusableSettings() {
+        const device = createLockedDevice();
+        damageEveryCopy(device, "settings", DAMAGES.truncated);
+        return launchApp(device);
+    }
 
-    const app = await launchApp(device);
+    it("applies the defaults with both edit locks", async () => {
+        const app = await launchWithUnusableSettings();
 
-    expect(app.getSettings()).toEqual({ ...createDefaultSettings("en"), cardEditLock: true, stepsEditLock: true });
-    expect(app.getIssues()).toEqual(["settingsUnreadable"]);
+        expect(app.getSettings()).toEqual({ ...createDefaultSettings("en"), cardEditLock: true, stepsEditLock: true });
+    });
+
+    it("reports settingsUnreadable", async () => {
+        const app = await launchWithUnusableSettings();
+
+        expect(app.getIssues()).toEqual(["settingsUnreadable"]);
+    });
 });
 
 it("reports lost settings when only media files remain", async () => {

@@ -1,3 +1,4 @@
+import { LOCKED_SETTINGS } from "@/test/helpers/passcode";
 import { createPickedMedia } from "@/test/helpers/pickedMedia";
 import { DAMAGES, damageEveryCopy, damageStoredValue, simulateAppUpdate } from "./damage";
 import { blockWrites, failAtIndex, rejectEvery } from "./faultInjector";
@@ -46,10 +47,16 @@ async function locateContentAfterEachStop() {
     return locations;
 }
 
-it("replaces all cards, pages and step sets with the seed", async () => {
+it("resolves to true when it succeeds", async () => {
     const app = await launchApp();
 
     expect(await app.actions.resetDatabase()).toBe(true);
+});
+
+it("replaces all cards, pages and step sets with the seed", async () => {
+    const app = await launchApp();
+
+    await app.actions.resetDatabase();
 
     expect(getCardNames(app)).toEqual(STARTER_NAMES);
     expect(app.getDatabase()).toMatchObject({ pages: [{ name: "My cards" }], stepSets: [] });
@@ -84,17 +91,12 @@ it("does not run again at the next launch", async () => {
 });
 
 it("keeps the settings, the locks and the passcode", async () => {
-    const settings = {
-        cardsPerRow: 5,
-        cardEditLock: true,
-        settingsLock: true,
-        passcodeHash: "hash",
-        passcodeSalt: "salt",
-    };
+    const settings = { ...LOCKED_SETTINGS, cardsPerRow: 5, cardEditLock: true, stepsEditLock: true };
     const app = await launchApp(createDevice({ settings }));
     app.sessionStore.setState({ isSettingsUnlocked: true });
 
     expect(await app.actions.resetDatabase()).toBe(true);
+    await waitForSave();
 
     expect((await relaunchApp(app)).getSettings()).toMatchObject(settings);
 });
