@@ -106,6 +106,12 @@ describe("Save", () => {
         expect(stepSets.map((stepSet) => stepSet.name)).toEqual(["Morning", "Untitled steps"]);
     });
 
+    it("reports no failure on a double tap", async () => {
+        await openReviewList();
+        await doubleTapButton("Save");
+        expect(screen.queryByText("Could not save. Free up space on this device")).toBeNull();
+    });
+
     it("opens the new step set on its first step", async () => {
         await openReviewList();
         await pressButton("Save");
