@@ -2,7 +2,7 @@ import { createI18n } from "./createI18n";
 import { en } from "./en";
 import { ja } from "./ja";
 
-const HOSTILE_NAME = `🧼 "e\u0301" {{name}} {{count}} {{position}} $t(common.save) $& <b>`;
+const NAME_WITH_TEMPLATE_SYNTAX = `🧼 "e\u0301" {{name}} {{count}} {{position}} $t(common.save) $& <b>`;
 
 function listStrings(resources, prefix = "") {
     return Object.entries(resources).flatMap(([key, value]) =>
@@ -29,6 +29,17 @@ it("has no kanji in the text that the learner sees in Steps", () => {
     expect(listStrings(ja.steps).filter(([, text]) => /\p{Script=Han}/u.test(text))).toEqual([]);
 });
 
+it.each([
+    ["finished", "できた"],
+    ["allDone", "ぜんぶ できた"],
+    ["restart", "もういちど"],
+    ["goBack", "もどる"],
+    ["now", "いま"],
+    ["next", "つぎ"],
+])("steps.%s is %s in Japanese", (key, expected) => {
+    expect(ja.steps[key]).toBe(expected);
+});
+
 describe.each([
     ["en", en],
     ["ja", ja],
@@ -37,7 +48,7 @@ describe.each([
     const stringsWithName = listStrings(resources).filter(([, text]) => text.includes("{{name}}"));
 
     it.each(stringsWithName)("%s shows a name exactly as typed", (key, text) => {
-        const name = `${HOSTILE_NAME} ${text}`;
+        const name = `${NAME_WITH_TEMPLATE_SYNTAX} ${text}`;
         const otherValues = Object.fromEntries(
             getPlaceholderNames(text).map((placeholderName) => [placeholderName, 2]),
         );

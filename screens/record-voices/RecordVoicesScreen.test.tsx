@@ -1,19 +1,19 @@
 import { screen } from "@testing-library/react-native";
 import { UserError } from "@/models/userError";
+import { createTemporaryFile } from "@/test/fakes/fakeServices";
 import { buildCard, buildDatabase, buildStepSet, buildVoicedCard } from "@/test/helpers/builders";
 import { recordVoice } from "@/test/helpers/cardEditor";
 import { pressHardwareBack, setAppState } from "@/test/helpers/deviceEvents";
 import { pressButton } from "@/test/helpers/interactions";
 import { turnOnLock } from "@/test/helpers/locks";
-import { advanceTime, getPlayedPaths, readStoredData, renderApp } from "@/test/helpers/renderApp";
+import { advanceTime, getPlayedPaths, readStoredData } from "@/test/helpers/renderApp";
+import { openEditMode } from "@/test/helpers/stepsEdit";
 
 const cards = [buildCard("Wet"), buildVoicedCard("Soap"), buildCard("Rub"), buildCard("Dry")];
 
 async function openRecordVoices({ cardIds = ["Wet", "Soap", "Rub", "Wet", "Dry"], settings } = {}) {
     const database = buildDatabase({ cards, stepSets: [buildStepSet("Wash hands", cardIds)] });
-    const services = await renderApp({ database, settings });
-    await pressButton(/^Steps/);
-    await pressButton("Edit steps");
+    const services = await openEditMode({ database, settings });
     await pressButton("Record voices");
     return services;
 }
@@ -95,7 +95,7 @@ describe("a recording", () => {
 });
 
 describe("the previous recording", () => {
-    async function recordAgain() {
+    async function replaceRecording() {
         await pressButton("Record again");
         await advanceTime(2000);
         await pressButton("Stop");
@@ -116,16 +116,16 @@ describe("the previous recording", () => {
     it("is replaced by Record again", async () => {
         const services = await openRecordVoices();
         await recordVoice();
-        const firstPath = await readVoicePath(services, "Wet");
-        await recordAgain();
-        expect(await readVoicePath(services, "Wet")).not.toBe(firstPath);
+        services.voiceRecorder.stopRecording.mockResolvedValue(createTemporaryFile(services.fileStore, "m4a", "new"));
+        await replaceRecording();
+        expect(services.fileStore.files.get(await readVoicePath(services, "Wet"))).toBe("new");
     });
 
     it("returns to the waiting card after Record again", async () => {
         await openRecordVoices();
         await recordVoice();
         await pressButton("Skip");
-        await recordAgain();
+        await replaceRecording();
         expect(screen.getByRole("heading", { name: "Dry" })).toBeOnTheScreen();
     });
 });

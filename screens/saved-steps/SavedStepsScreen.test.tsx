@@ -1,8 +1,8 @@
-import { act, fireEvent, screen, within } from "@testing-library/react-native";
+import { screen, within } from "@testing-library/react-native";
 import { MAX_STEP_SET_COUNT } from "@/constants/limits";
 import { buildCard, buildDatabase, buildStepSet } from "@/test/helpers/builders";
-import { performAccessibilityAction, pressButton, typeText } from "@/test/helpers/interactions";
-import { readStoredData } from "@/test/helpers/renderApp";
+import { doubleTapButton, performAccessibilityAction, pressButton, typeText } from "@/test/helpers/interactions";
+import { readStoredData, relaunchApp } from "@/test/helpers/renderApp";
 import { chooseStepSetAction, openSaveView, swipeStepSetRow } from "@/test/helpers/savedSteps";
 
 const database = buildDatabase({
@@ -20,15 +20,6 @@ const fullDatabase = buildDatabase({
 
 function getRowLabels() {
     return screen.getAllByRole("button", { name: /, \d+ cards?$/ }).map((row) => row.props.accessibilityLabel);
-}
-
-/** Both presses land before React renders, as they do while a screen is still sliding away. */
-async function doubleTapButton(name) {
-    const button = screen.getByRole("button", { name });
-    await act(async () => {
-        fireEvent.press(button);
-        fireEvent.press(button);
-    });
 }
 
 async function renameStepSet(currentName, name) {
@@ -62,6 +53,14 @@ describe("the list", () => {
     it("opens a tapped step set", async () => {
         await openSaveView({ database });
         await pressButton("Bedtime, 1 card");
+        expect(screen.getByRole("button", { name: "Step 1: Dress" })).toBeOnTheScreen();
+    });
+
+    it("keeps the tapped step set open after a relaunch", async () => {
+        const services = await openSaveView({ database });
+        await pressButton("Bedtime, 1 card");
+        await relaunchApp(services);
+        await pressButton("Steps");
         expect(screen.getByRole("button", { name: "Step 1: Dress" })).toBeOnTheScreen();
     });
 

@@ -2,7 +2,7 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import { TextInput } from "react-native";
 import { buildCards, buildDatabase, buildStepSet, getIds } from "@/test/helpers/builders";
 import { pressHardwareBack } from "@/test/helpers/deviceEvents";
-import { pressButton, typeText } from "@/test/helpers/interactions";
+import { doubleTapButton, pressButton, typeText } from "@/test/helpers/interactions";
 import { turnOnLock } from "@/test/helpers/locks";
 import { getDraftFileContents } from "@/test/helpers/pickedMedia";
 import { advanceTime, readStoredData } from "@/test/helpers/renderApp";
@@ -67,7 +67,12 @@ describe("the review list", () => {
         const services = await openReviewList();
         await pressButton("Remove step 2");
         await pressButton("Remove");
-        expect(getDraftFileContents(services)).not.toContain("2.jpg at 1600");
+        expect(getDraftFileContents(services)).toEqual([
+            "1.jpg at 1600",
+            "1.jpg at 1600 at 480",
+            "3.jpg at 1600",
+            "3.jpg at 1600 at 480",
+        ]);
     });
 });
 
@@ -96,9 +101,15 @@ describe("Save", () => {
 
     it("creates one step set on a double tap", async () => {
         const services = await openReviewList();
-        fireEvent.press(screen.getByRole("button", { name: "Save" }));
-        const { stepSets } = await saveManual(services);
+        await doubleTapButton("Save");
+        const { stepSets } = await readStoredData(services, "database");
         expect(stepSets.map((stepSet) => stepSet.name)).toEqual(["Morning", "Untitled steps"]);
+    });
+
+    it("reports no failure on a double tap", async () => {
+        await openReviewList();
+        await doubleTapButton("Save");
+        expect(screen.queryByText("Could not save. Free up space on this device")).toBeNull();
     });
 
     it("opens the new step set on its first step", async () => {

@@ -1,15 +1,15 @@
-import { STARTER_CARDS } from "@/constants/starterCards";
+import { LOCKED_SETTINGS } from "@/test/helpers/passcode";
+import { createPickedMedia } from "@/test/helpers/pickedMedia";
 import { DAMAGES, damageEveryCopy, damageStoredValue, simulateAppUpdate } from "./damage";
 import { blockWrites, failAtIndex, rejectEvery } from "./faultInjector";
-import { importPhoto, pickMedia, saveTextCard } from "./drafts";
-import { buildFamilyDatabase, createDevice, launchApp, relaunchApp, waitForSave, waitUntilIdle } from "./harness";
-import { getCardNames, listPaths } from "./queries";
+import { importPhoto, saveTextCard } from "./drafts";
+import { buildDefaultDatabase, createDevice, launchApp, relaunchApp, waitForSave, waitUntilIdle } from "./harness";
+import { getCardNames, listPaths, STARTER_NAMES } from "./queries";
 
-const STARTER_NAMES = STARTER_CARDS.map((card) => card.en);
 const USER_CONTENT_PATTERN = /Soap|Grandma|picked/;
 
 /** The user's data is in every directory and in the cache, and a recovery file is readable but not merged. */
-async function launchWithDataEverywhere() {
+async function launchWithDataInEveryDirectory() {
     const device = createDevice();
     damageStoredValue(device, "database", DAMAGES.newerVersion);
     const app = await launchApp(device);
@@ -17,7 +17,7 @@ async function launchWithDataEverywhere() {
     await importPhoto(app);
     await app.actions.savePendingDraft({ name: "Grandma" });
     await waitUntilIdle();
-    pickMedia(device);
+    createPickedMedia(device);
     simulateAppUpdate(device);
     app.takeOperations();
     return app;
@@ -31,13 +31,13 @@ function locateUserContent({ keyValueStore, fileStore }) {
 
 /** Stops a reset at each operation from its first write on, and collects what remains after a relaunch. */
 async function locateContentAfterEachStop() {
-    const referenceApp = await launchWithDataEverywhere();
+    const referenceApp = await launchWithDataInEveryDirectory();
     await referenceApp.actions.resetDatabase();
     const operations = referenceApp.takeOperations();
 
     const locations = [];
     for (let index = operations.indexOf("setItem database"); index < operations.length; index++) {
-        const app = await launchWithDataEverywhere();
+        const app = await launchWithDataInEveryDirectory();
         app.injectFault(failAtIndex(index, "stop"));
         void app.actions.resetDatabase();
         await waitUntilIdle();
@@ -47,17 +47,23 @@ async function locateContentAfterEachStop() {
     return locations;
 }
 
-it("replaces all cards, pages and step sets with the seed", async () => {
+it("resolves to true when it succeeds", async () => {
     const app = await launchApp();
 
     expect(await app.actions.resetDatabase()).toBe(true);
+});
+
+it("replaces all cards, pages and step sets with the seed", async () => {
+    const app = await launchApp();
+
+    await app.actions.resetDatabase();
 
     expect(getCardNames(app)).toEqual(STARTER_NAMES);
     expect(app.getDatabase()).toMatchObject({ pages: [{ name: "My cards" }], stepSets: [] });
 });
 
 it("removes the user's content from the stored value, every directory and the caches", async () => {
-    const app = await launchWithDataEverywhere();
+    const app = await launchWithDataInEveryDirectory();
 
     await app.actions.resetDatabase();
 
@@ -85,17 +91,12 @@ it("does not run again at the next launch", async () => {
 });
 
 it("keeps the settings, the locks and the passcode", async () => {
-    const settings = {
-        cardsPerRow: 5,
-        cardEditLock: true,
-        settingsLock: true,
-        passcodeHash: "hash",
-        passcodeSalt: "salt",
-    };
+    const settings = { ...LOCKED_SETTINGS, cardsPerRow: 5, cardEditLock: true, stepsEditLock: true };
     const app = await launchApp(createDevice({ settings }));
     app.sessionStore.setState({ isSettingsUnlocked: true });
 
     expect(await app.actions.resetDatabase()).toBe(true);
+    await waitForSave();
 
     expect((await relaunchApp(app)).getSettings()).toMatchObject(settings);
 });
@@ -141,7 +142,7 @@ it("keeps the state when its write fails", async () => {
 
     await app.actions.resetDatabase();
 
-    expect(app.getDatabase()).toEqual(buildFamilyDatabase());
+    expect(app.getDatabase()).toEqual(buildDefaultDatabase());
 });
 
 it.each(["setItem", "deleteFile", "clearCaches"])("reports a failure of %s", async (operationName) => {
