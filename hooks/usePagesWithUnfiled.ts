@@ -1,6 +1,5 @@
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
-import { useShallow } from "zustand/react/shallow";
 import { UNFILED_PAGE_ID, type Page } from "@/models/page";
 import { selectUnfiledCardIds } from "@/stores/selectors";
 import { useDatabase } from "./useStores";
@@ -9,10 +8,11 @@ import { useDatabase } from "./useStores";
 export function usePagesWithUnfiled(): Page[] {
     const { t } = useTranslation();
     const pages = useDatabase((database) => database.pages);
-    const cardIds = useDatabase(useShallow(selectUnfiledCardIds));
+    const cards = useDatabase((database) => database.cards);
 
     return useMemo(() => {
+        const cardIds = selectUnfiledCardIds({ cards, pages });
         if (cardIds.length === 0) return pages;
         return [...pages, { id: UNFILED_PAGE_ID, name: t("common.unfiled"), order: pages.length, cardIds }];
-    }, [pages, cardIds, t]);
+    }, [cards, pages, t]);
 }

@@ -1,7 +1,7 @@
 import type { Database } from "@/models/database";
 import type { StepSet } from "@/models/stepSet";
 
-export function selectUnfiledCardIds({ cards, pages }: Database): string[] {
+export function selectUnfiledCardIds({ cards, pages }: Pick<Database, "cards" | "pages">): string[] {
     const filedCardIds = new Set(pages.flatMap((page) => page.cardIds));
     return cards.map((card) => card.id).filter((cardId) => !filedCardIds.has(cardId));
 }

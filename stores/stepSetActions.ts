@@ -44,6 +44,8 @@ export function createStepSetActions({ services, settingsStore }: StoreContext, 
 
         insertStep: (stepSetId: string, cardId: string, index: number) =>
             changeContent(stepSetId, ({ cardIds }) => ({ cardIds: cardIds.toSpliced(index, 0, cardId) })),
+        appendStep: (stepSetId: string, cardId: string) =>
+            changeContent(stepSetId, ({ cardIds }) => ({ cardIds: [...cardIds, cardId] })),
         moveStep: (stepSetId: string, fromIndex: number, toIndex: number) =>
             changeContent(stepSetId, ({ cardIds }) => ({ cardIds: moveItem(cardIds, fromIndex, toIndex) })),
         removeStep: (stepSetId: string, index: number) =>

@@ -15,6 +15,8 @@ const MAX_DOUBLE_TAP_DELAY_MS = 300;
 const MAX_DOUBLE_TAP_DISTANCE = 32;
 /** How far beyond the viewport rows are mounted. */
 const DRAW_DISTANCE = 250;
+/** By default the list fills its first screen two rows at a time, with a layout pass after each. */
+const LIST_OVERRIDES = { initialDrawBatchSize: 8 };
 
 interface CardGridProps extends CardCallbacks {
     /** Unique among mounted grids. It prefixes each tile's key. */
@@ -93,6 +95,7 @@ function LaidOutCardGrid({
                     data={cardIds}
                     numColumns={columnCount}
                     drawDistance={drawDistance}
+                    overrideProps={LIST_OVERRIDES}
                     renderItem={renderCell}
                     keyExtractor={(cardId) => cardId}
                     // On by default. It would scroll the grid when the first visible card is moved.

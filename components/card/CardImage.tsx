@@ -9,6 +9,7 @@ import type { FileStore } from "@/services/types";
 
 /** A picture up to this size, in points, loads the thumbnail. */
 const MAX_THUMBNAIL_DISPLAY_SIZE = 200;
+const CORNER_RADIUS = 6;
 
 function getImageSource(
     { visualType, visualPath, thumbnailPath }: MediaVisual,
@@ -40,7 +41,7 @@ export function CardImage({ visual, width, height }: CardImageProps) {
             <View
                 testID="missing-image"
                 className="items-center justify-center bg-background"
-                style={{ width, height }}
+                style={{ width, height, borderRadius: CORNER_RADIUS }}
             >
                 <Icon
                     name={visual.visualType === "movie" ? "film-outline" : "image-outline"}
@@ -61,7 +62,7 @@ export function CardImage({ visual, width, height }: CardImageProps) {
             contentFit="contain"
             accessibilityLabel=""
             onError={() => setFailedSource(source)}
-            style={{ width, height }}
+            style={{ width, height, borderRadius: CORNER_RADIUS }}
         />
     );
 }

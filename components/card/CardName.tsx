@@ -1,4 +1,4 @@
-import { Text, View } from "react-native";
+import { Text } from "react-native";
 import { fitText, LINE_HEIGHT_EM } from "@/models/textLayout";
 import { CARD_FONT_FAMILY } from "@/theme/fonts";
 
@@ -24,15 +24,13 @@ export function CardName({ name, width, height, maxFontSize }: CardNameProps) {
     const canBreakAtSpaces = lines.length <= maxLineCount && lines.join(" ") === name.replace(/\s/g, " ");
 
     return (
-        <View className="justify-center" style={{ width, height }}>
-            <Text
-                allowFontScaling={false}
-                numberOfLines={maxLineCount}
-                className="text-center text-text"
-                style={{ fontFamily: CARD_FONT_FAMILY, fontSize, lineHeight }}
-            >
-                {canBreakAtSpaces ? lines.join("\n") : name}
-            </Text>
-        </View>
+        <Text
+            allowFontScaling={false}
+            numberOfLines={maxLineCount}
+            className="my-auto text-center text-text"
+            style={{ fontFamily: CARD_FONT_FAMILY, fontSize, lineHeight }}
+        >
+            {canBreakAtSpaces ? lines.join("\n") : name}
+        </Text>
     );
 }

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { View } from "react-native";
 import { Icon } from "@/components/icon/Icon";
 import { useCard } from "@/hooks/useStores";
@@ -13,7 +14,11 @@ interface CardThumbnailProps {
 }
 
 /** A stored card's picture without its name, for list rows and buttons. */
-export function CardThumbnail({ cardId, size, className = "border border-separator bg-surface" }: CardThumbnailProps) {
+export const CardThumbnail = memo(function CardThumbnail({
+    cardId,
+    size,
+    className = "border border-separator bg-surface",
+}: CardThumbnailProps) {
     const card = useCard(cardId);
 
     return (
@@ -25,4 +30,4 @@ export function CardThumbnail({ cardId, size, className = "border border-separat
             )}
         </View>
     );
-}
+});

@@ -11,6 +11,8 @@ interface CardVisualProps {
 
 /** A card's square picture. It is hidden from screen readers; the control around it carries the card's name. */
 export function CardVisual({ card, size }: CardVisualProps) {
+    if (card.visualType === "photo") return <CardImage visual={card} width={size} height={size} />;
+
     const badgeSize = Math.min(64, Math.max(20, size / 3.5));
 
     return (

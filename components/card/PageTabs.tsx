@@ -12,7 +12,6 @@ import Animated, { useAnimatedStyle, useReducedMotion, withTiming } from "react-
 import type { Rect } from "@/components/drag/geometry";
 import { recordScrollOffset, type ScrollControl } from "@/components/drag/scrollControl";
 import { useFontScale } from "@/hooks/useFontScale";
-import { useDebouncedValue } from "@/hooks/useDebouncedValue";
 import type { Page } from "@/models/page";
 import { colors } from "@/theme/colors";
 import { ANIMATION_DURATION_MS } from "@/theme/metrics";
@@ -83,9 +82,10 @@ export function PageTabs({ pages, selectedIndex, drop, onPageSelect }: PageTabsP
     const isMotionReduced = useReducedMotion();
     const height = usePageTabsHeight();
     const [widthsByPageId, setWidthsByPageId] = useState<Record<string, number>>({});
-    const maxVisibleTabCount = Math.ceil(useWindowDimensions().width / MIN_TAB_WIDTH);
-    const mountsAllTabs = useDebouncedValue(true, false);
-    const mountedPages = mountsAllTabs ? pages : pages.slice(0, selectedIndex + maxVisibleTabCount);
+    // The strip has up to 100 tabs, so it mounts them in batches as it scrolls.
+    const batchSize = 2 * Math.ceil(useWindowDimensions().width / MIN_TAB_WIDTH);
+    const [scrolledTabCount, setScrolledTabCount] = useState(0);
+    const mountedPages = pages.slice(0, Math.max(selectedIndex, scrolledTabCount) + batchSize);
 
     const tabRects = useMemo(() => {
         const tabWidths = pages.map((page) => widthsByPageId[page.id] ?? 0);
@@ -104,7 +104,10 @@ export function PageTabs({ pages, selectedIndex, drop, onPageSelect }: PageTabsP
     }, []);
 
     function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
-        if (drop) recordScrollOffset(drop.scrollControl, nativeEvent.contentOffset.x);
+        const { contentOffset, contentSize, layoutMeasurement } = nativeEvent;
+        if (drop) recordScrollOffset(drop.scrollControl, contentOffset.x);
+        const isNearEnd = contentSize.width - contentOffset.x < 2 * layoutMeasurement.width;
+        if (isNearEnd) setScrolledTabCount(mountedPages.length);
     }
 
     return (

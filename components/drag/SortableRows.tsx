@@ -81,8 +81,9 @@ export function SortableRows<Item>(props: SortableRowsProps<Item>) {
     const visibleRowCount = Math.ceil(grid.rect.height / grid.cellHeight);
     // The first visible row, updated once per half viewport.
     const [anchorIndex, setAnchorIndex] = useState(0);
-    const mountedRowCount = 3 * visibleRowCount;
-    const firstIndex = clampNumber(anchorIndex - visibleRowCount, 0, items.length - mountedRowCount);
+    const marginRowCount = Math.ceil(visibleRowCount / 2) + 1;
+    const mountedRowCount = visibleRowCount + 2 * marginRowCount;
+    const firstIndex = clampNumber(anchorIndex - marginRowCount, 0, items.length - mountedRowCount);
 
     function handleScroll({ nativeEvent: { contentOffset } }: NativeSyntheticEvent<NativeScrollEvent>): void {
         recordScrollOffset(scrollControl, contentOffset.y);

@@ -3,12 +3,10 @@ import { getPreview, openNewCard, saveCard } from "@/test/helpers/cardEditor";
 import { pressHardwareBack } from "@/test/helpers/deviceEvents";
 import { pressButton, pressControl, REPEAT_PRESS_INTERVAL_MS, typeText } from "@/test/helpers/interactions";
 import { advanceTime } from "@/test/helpers/renderApp";
-import { ANIMATION_DURATION_MS } from "@/theme/metrics";
 
 async function openImageLibrary() {
     await openNewCard();
     await pressButton("Pictures");
-    await advanceTime(ANIMATION_DURATION_MS);
 }
 
 async function selectImage(name) {

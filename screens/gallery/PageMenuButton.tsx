@@ -5,16 +5,19 @@ import { useDialogs } from "@/components/dialog/DialogProvider";
 import type { MenuItem } from "@/components/dialog/menuItem";
 import { usePageDialogs } from "@/components/dialog/usePageDialogs";
 import { useActions } from "@/hooks/useStores";
-import { UNFILED_PAGE_ID, type Page } from "@/models/page";
+import { UNFILED_PAGE_ID } from "@/models/page";
+import { useGalleryPages } from "./useGalleryPages";
 
-export function PageMenuButton({ page, onOrganize }: { page: Page; onOrganize: () => void }) {
+export function PageMenuButton({ onOrganize }: { onOrganize: () => void }) {
     const { t } = useTranslation();
     const navigation = useNavigation();
     const actions = useActions();
+    const { page } = useGalleryPages();
     const { showMenu } = useDialogs();
     const { promptAddPage, promptRenamePage, confirmDeletePage } = usePageDialogs(actions);
 
     function showPageMenu(): void {
+        if (!page) return;
         const { cardIds } = page;
         const cardItems: MenuItem[] = [
             { label: t("gallery.organizeCards"), icon: "move", onPress: onOrganize },

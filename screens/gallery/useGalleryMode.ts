@@ -3,11 +3,13 @@ import { useCallback, useEffect, useState } from "react";
 import { BackHandler } from "react-native";
 import { useStores } from "@/hooks/useStores";
 
+export type GalleryMode = "browse" | "search" | "organize";
+
 /** Searching and organizing last through editing a card. Another tab, a new card and Android's Back end them. */
 export function useGalleryMode() {
     const navigation = useNavigation();
     const { databaseStore } = useStores();
-    const [mode, setMode] = useState<"browse" | "search" | "organize">("browse");
+    const [mode, setMode] = useState<GalleryMode>("browse");
 
     // The tab navigator's state does not change when the editor is pushed over it.
     useEffect(() => navigation.addListener("state", () => setMode("browse")), [navigation]);

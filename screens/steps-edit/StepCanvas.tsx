@@ -1,8 +1,8 @@
-import { useEffect, useMemo, useRef } from "react";
+import { useEffect, useEffectEvent, useMemo, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
-import { getCellRect, type CellGrid } from "@/components/drag/geometry";
+import { getCellRect, getContentHeight, type CellGrid } from "@/components/drag/geometry";
 import type { ScrollControl } from "@/components/drag/scrollControl";
 import { SortableRows, type RowDrag } from "@/components/drag/SortableRows";
 import { AppText } from "@/components/text/AppText";
@@ -47,11 +47,17 @@ export function StepCanvas({ stepSet: { id, cardIds }, grid, scrollControl, drag
     const isMotionReduced = useReducedMotion();
     const previousCardIdsRef = useRef(cardIds);
 
+    const scrollToLastStep = useEffectEvent(() => {
+        // An animation from further away would mount every row in between.
+        const isNearEnd = getContentHeight(grid) - scrollControl.offset.get() < 2 * grid.rect.height;
+        scrollControl.scrollRef.current?.scrollToEnd({ animated: isNearEnd && !isMotionReduced });
+    });
+
     useEffect(() => {
         const isStepAppended = hasSameItems(previousCardIdsRef.current, cardIds.slice(0, -1));
         previousCardIdsRef.current = cardIds;
-        if (isStepAppended) scrollControl.scrollRef.current?.scrollToEnd({ animated: !isMotionReduced });
-    }, [cardIds, scrollControl, isMotionReduced]);
+        if (isStepAppended) scrollToLastStep();
+    }, [cardIds]);
 
     return (
         <View testID="step-canvas" style={{ height: grid.rect.height }}>

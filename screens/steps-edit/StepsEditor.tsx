@@ -23,7 +23,7 @@ import { useStepDrag } from "./useStepDrag";
 
 /** The canvas and the card list, in one DragArea so that a card can cross from one to the other. */
 export function StepsEditor({ stepSet, size }: { stepSet: StepSet; size: Size }) {
-    const { insertStep } = useActions();
+    const actions = useActions();
     const picker = useCardPicker();
     const isWide = useIsWideLayout();
     const tabsHeight = usePageTabsHeight();
@@ -50,10 +50,7 @@ export function StepsEditor({ stepSet, size }: { stepSet: StepSet; size: Size })
     );
     const draggedCardId = source && (source.type === "step" ? stepSet.cardIds : picker.cardIds)[source.index];
 
-    const appendStep = useCallback(
-        (card: Card) => insertStep(stepSet.id, card.id, stepCount),
-        [insertStep, stepSet.id, stepCount],
-    );
+    const appendStep = useCallback((card: Card) => actions.appendStep(stepSet.id, card.id), [actions, stepSet.id]);
 
     return (
         <DragArea {...areaProps}>

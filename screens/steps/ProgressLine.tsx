@@ -1,4 +1,5 @@
 import { useIsFocused } from "@react-navigation/native";
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { AppText } from "@/components/text/AppText";
@@ -14,6 +15,10 @@ function getSegmentClass({ focusedIndex, doneIndexes }: StepRun, index: number):
     if (doneIndexes.includes(index)) return "bg-success";
     return index === focusedIndex ? "bg-accent" : "bg-disabled";
 }
+
+const Segment = memo(function Segment({ colorClass }: { colorClass: string }) {
+    return <View className={`h-2.5 flex-1 rounded-full ${colorClass}`} />;
+});
 
 export function ProgressLine({ stepCount }: { stepCount: number }) {
     const { t } = useTranslation();
@@ -36,7 +41,7 @@ export function ProgressLine({ stepCount }: { stepCount: number }) {
         >
             <View className={`flex-1 flex-row ${stepCount > MAX_SPACED_SEGMENT_COUNT ? "gap-px" : "gap-1"}`}>
                 {Array.from({ length: stepCount }, (_, index) => (
-                    <View key={index} className={`h-2.5 flex-1 rounded-full ${getSegmentClass(run, index)}`} />
+                    <Segment key={index} colorClass={getSegmentClass(run, index)} />
                 ))}
             </View>
             <AppText

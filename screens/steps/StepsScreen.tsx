@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { useDeferredValue } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/button/Button";
 import { HeaderButton } from "@/components/button/HeaderButton";
@@ -17,7 +18,8 @@ import { StepRunView } from "./StepRunView";
 export function StepsScreen() {
     const { t } = useTranslation();
     const navigation = useNavigation();
-    const stepSet = useOpenStepSet();
+    // Deferred, so that edit mode shows a change before this screen renders it underneath.
+    const stepSet = useDeferredValue(useOpenStepSet());
     const isLocked = useSetting("stepsEditLock");
     const closeScreen = useCloseScreen();
 
