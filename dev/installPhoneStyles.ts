@@ -7,6 +7,7 @@ const SWITCH_THUMB_SELECTOR = `div:has(+ input[role="switch"])`;
 const PHONE_STYLES = `
     ${SYSTEM_TEXT_SELECTOR} { font-family: Inter, "Noto Sans CJK JP", system-ui, sans-serif !important; }
     ${SWITCH_THUMB_SELECTOR} { background-color: white !important; }
+    input { outline: none; }
 `;
 
 /** Makes the preview resemble a phone. The fonts apply where they are installed, and are never downloaded. */

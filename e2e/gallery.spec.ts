@@ -137,3 +137,12 @@ test("typing in a scrolled search shows the first match", async ({ page }) => {
 
     await expect(getButton(page, "Card 1")).toBeInViewport();
 });
+
+test("scrolling the tabs reaches the last of 100 pages", async ({ page }) => {
+    await openGallery(page, { otherPageNames: Array.from({ length: 99 }, (_, index) => `Page ${index + 2}`) });
+
+    await expect(async () => {
+        await page.getByTestId("page-tab").last().scrollIntoViewIfNeeded();
+        await expect(getTab(page, "Page 100")).toBeInViewport({ timeout: 200 });
+    }).toPass({ intervals: [100] });
+});

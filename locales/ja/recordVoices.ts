@@ -3,7 +3,7 @@ import type { en } from "../en";
 export const recordVoices: typeof en.recordVoices = {
     title: "声をまとめて録音",
     progress: "{{cardCount}}枚中 {{cardNumber}}枚目",
-    hint: "タップして、カードの名前を言ってください",
+    hint: "タップして名前を言ってください",
     skip: "スキップ",
     saved: "保存しました：{{name}}",
     nothingSaved: "停止すると声が保存されます",

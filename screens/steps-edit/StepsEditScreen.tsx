@@ -24,7 +24,7 @@ function EditHeader({ stepSet }: { stepSet: StepSet }) {
             left={
                 <HeaderButton
                     label={t("stepsEdit.undo")}
-                    icon="arrow-undo"
+
                     isDisabled={!canUndo}
                     onPress={undoChange}
                 />

@@ -1,6 +1,6 @@
 import { fireEvent, screen, within } from "@testing-library/react-native";
 import { ja } from "@/locales/ja";
-import { HELP_URL } from "@/test/fakes/fakeServices";
+import { createFakeServices, HELP_URL } from "@/test/fakes/fakeServices";
 import { buildCards, buildDatabase, buildStepSet, getIds } from "@/test/helpers/builders";
 import { openTab, pressButton } from "@/test/helpers/interactions";
 import { LOCKED_SETTINGS, PASSCODE, WRONG_PASSCODE } from "@/test/helpers/passcode";

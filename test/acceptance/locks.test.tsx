@@ -1,4 +1,5 @@
 import { screen } from "@testing-library/react-native";
+import { StyleSheet } from "react-native";
 import { buildCard, buildDatabase, buildStepSet } from "@/test/helpers/builders";
 import { pressHardwareBack } from "@/test/helpers/deviceEvents";
 import { doubleTapCard, dragCard, getPadPoint } from "@/test/helpers/gallery";
@@ -102,7 +103,10 @@ describe("with the card edit lock on", () => {
     });
 
     it("the Create tab is greyed out", () => {
-        const tabContent = findAncestor(screen.getByText("Create a card"), ({ props }) => props["aria-disabled"]);
+        const tabContent = findAncestor(
+            screen.getByText("Create a card"),
+            ({ props }) => StyleSheet.flatten(props.style)?.opacity,
+        );
         expect(tabContent).toHaveStyle({ opacity: 0.35 });
     });
 
