@@ -14,11 +14,6 @@ config.resolver.resolveRequest = (context, moduleName, platform) => {
     return context.resolveRequest({ ...context, mainFields }, moduleName, platform);
 };
 
-// Evaluates a module on its first use, so that a launch skips the libraries of screens that are not open.
-config.transformer.getTransformOptions = async () => ({
-    transform: { experimentalImportSupport: true, inlineRequires: true },
-});
-
 module.exports = withNativeWind(config, {
     input: "./app/global.css",
     // The default of 14 would turn Tailwind's 4-point spacing scale into 3.5 points.
