@@ -4,7 +4,7 @@
  */
 export function catchPlayRejections(): void {
     const originalPlay = HTMLMediaElement.prototype.play;
-    HTMLMediaElement.prototype.play = function play() {
+    HTMLMediaElement.prototype.play = function () {
         return originalPlay.call(this).catch((error: unknown) => console.debug("play() was rejected:", error));
     };
 }
