@@ -1,6 +1,7 @@
-import type { ReactNode } from "react";
+import { useDeferredValue, type ReactNode } from "react";
 import { View } from "react-native";
 import { MeasuredView } from "@/components/layout/MeasuredView";
+import { useCardsPerRow } from "@/hooks/useCardsPerRow";
 import { useDebouncedValue } from "@/hooks/useDebouncedValue";
 import { useServices } from "@/hooks/useStores";
 import type { Page } from "@/models/page";
@@ -24,10 +25,16 @@ interface CardPagerProps {
 /** The native pager mounts every page, so only the selected page and, later, its neighbours get content. */
 export function CardPager({ pages, selectedIndex, isSwipeEnabled = true, onPageSelect, renderPage }: CardPagerProps) {
     const { Pager } = useServices();
-    const debouncedIndex = useDebouncedValue(selectedIndex, null);
+    const deferredIndex = useDeferredValue(selectedIndex);
+    const debouncedIndex = useDebouncedValue(deferredIndex, null);
+    const cardsPerRow = useCardsPerRow();
 
-    function hasContent(index: number): boolean {
-        return index === selectedIndex || (debouncedIndex !== null && Math.abs(index - debouncedIndex) <= 1);
+    function renderContent(page: Page, index: number, width: number): ReactNode {
+        const isNearby = debouncedIndex !== null && Math.abs(index - debouncedIndex) <= 1;
+        if (isNearby || index === deferredIndex) return renderPage(page, width);
+        // A distant page slides in with its first row, whose pictures load while the other rows render.
+        if (index === selectedIndex) return renderPage({ ...page, cardIds: page.cardIds.slice(0, cardsPerRow) }, width);
+        return null;
     }
 
     function selectPageAt(pageIndex: number): void {
@@ -46,7 +53,7 @@ export function CardPager({ pages, selectedIndex, isSwipeEnabled = true, onPageS
                             aria-hidden={index !== selectedIndex}
                             className="h-full w-full"
                         >
-                            {hasContent(index) && renderPage(page, width)}
+                            {renderContent(page, index, width)}
                         </View>
                     ))}
                 </Pager>

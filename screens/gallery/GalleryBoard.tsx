@@ -81,8 +81,8 @@ export function GalleryBoard({ pages, page, size, isOrganizing }: GalleryBoardPr
                         page={renderedPage}
                         width={width}
                         isOrganizing={isOrganizing}
-                        isOffScreen={renderedPage !== page}
-                        {...(renderedPage === page && { scrollControl: gridScroll, draggedCardId })}
+                        isOffScreen={renderedPage.id !== page.id}
+                        {...(renderedPage.id === page.id && { scrollControl: gridScroll, draggedCardId })}
                     />
                 )}
             />
