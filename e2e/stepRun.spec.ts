@@ -3,6 +3,7 @@ import { expect, test } from "./support/fixtures";
 import { launchApp } from "./support/launchApp";
 import { getPlayCalls } from "./support/playCalls";
 import { createTouchscreen, doubleTap, getPoint, longPress, swipeTarget, tapTarget } from "./support/touch";
+import { waitUntilTouchable } from "./support/touchscreen";
 
 const SWIPE_RIGHT = { dx: 140 };
 
@@ -13,6 +14,7 @@ async function openSteps(page, cards, settings = {}) {
     });
     await tapTarget(page, page.getByRole("button", { name: /^Steps/ }));
     await page.getByRole("button", { name: "Close-up" }).waitFor();
+    await waitUntilTouchable(page);
 }
 
 function getStep(page, number) {
@@ -148,6 +150,6 @@ test("a double tap on Restart leaves the first step focused", async ({ page }) =
     await completeStep(page, 1);
     await completeStep(page, 2);
     await doubleTap(page, page.getByRole("button", { name: "Restart" }));
-    await page.getByTestId("touch-blocker").waitFor({ state: "hidden" });
+    await waitUntilTouchable(page);
     await expect(getStep(page, 1).getByTestId("tile-border")).toBeVisible();
 });

@@ -18,12 +18,17 @@ export async function getPoint(target: TouchTarget): Promise<Point> {
     return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
 }
 
+/** Waits for the end of the cooldown in which the app ignores the second tap of a double tap. */
+export function waitUntilTouchable(page: Page): Promise<void> {
+    return page.getByTestId("touch-blocker").filter({ visible: true }).first().waitFor({ state: "hidden" });
+}
+
 /** Like `getPoint`, but first scrolls the element into view and waits until it is still and accepts touches. */
 export async function getStablePoint(target: TouchTarget): Promise<Point> {
     if ("x" in target) return target;
 
     await target.scrollIntoViewIfNeeded();
-    await target.page().getByTestId("touch-blocker").filter({ visible: true }).first().waitFor({ state: "hidden" });
+    await waitUntilTouchable(target.page());
     return getPoint(target);
 }
 
