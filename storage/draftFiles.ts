@@ -22,7 +22,7 @@ export async function listStaleDraftFiles(fileStore: FileStore): Promise<string[
     return paths.includes(PENDING_DRAFT_PATH) ? [] : paths;
 }
 
-/** A write that fails or is interrupted leaves the previous draft intact. */
+/** The previous draft is deleted only after the new text is complete. Neither exists until the move that follows. */
 export async function writePendingDraft(fileStore: FileStore, draft: unknown): Promise<void> {
     const stagingPath = getStagingPath("drafts");
     await fileStore.writeText(stagingPath, JSON.stringify(draft));

@@ -21,14 +21,7 @@ function EditHeader({ stepSet }: { stepSet: StepSet }) {
     return (
         <ScreenHeader
             title={stepSet.name}
-            left={
-                <HeaderButton
-                    label={t("stepsEdit.undo")}
-
-                    isDisabled={!canUndo}
-                    onPress={undoChange}
-                />
-            }
+            left={<HeaderButton label={t("stepsEdit.undo")} isDisabled={!canUndo} onPress={undoChange} />}
             right={<HeaderButton label={t("common.done")} isPrimary onPress={closeScreen} />}
         />
     );
